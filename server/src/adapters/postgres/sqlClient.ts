@@ -1,0 +1,71 @@
+import type { Pool, PoolClient, QueryResultRow } from 'pg';
+
+/** Runs parameterised SQL. Result columns are renamed from snake_case to camelCase. */
+export type SqlClient = {
+  queryRows: <Row>(text: string, values?: unknown[]) => Promise<Row[]>;
+  queryRow: <Row>(text: string, values?: unknown[]) => Promise<Row | null>;
+  execute: (text: string, values?: unknown[]) => Promise<void>;
+  /** Inserts `record`, whose keys are the camelCase names of the table's columns. */
+  insertRow: (table: string, record: object) => Promise<void>;
+  updateRow: (table: string, id: string, changes: object) => Promise<void>;
+};
+
+const toCamelCase = (name: string): string =>
+  name.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+const toSnakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+// A named statement is parsed once per connection. SQL text never contains values, so the map is bounded.
+const statementNames = new Map<string, string>();
+
+const getStatementName = (text: string): string => {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+};
+
+export const createSqlClient = (connection: Pool | PoolClient): SqlClient => {
+  const queryRows = async <Row>(text: string, values: unknown[] = []): Promise<Row[]> => {
+    const result = await connection.query<unknown[]>({
+      name: getStatementName(text),
+      text,
+      values,
+      rowMode: 'array',
+    });
+    const keys = result.fields.map((field) => toCamelCase(field.name));
+    return result.rows.map((columns) => {
+      const row: QueryResultRow = {};
+      for (const [index, key] of keys.entries()) row[key] = columns[index];
+      return row as Row;
+    });
+  };
+
+  const execute = async (text: string, values?: unknown[]): Promise<void> => {
+    await queryRows(text, values);
+  };
+
+  return {
+    queryRows,
+    execute,
+    queryRow: async <Row>(text: string, values?: unknown[]) =>
+      (await queryRows<Row>(text, values))[0] ?? null,
+    insertRow: (table, record) => {
+      const columns = Object.keys(record).map(toSnakeCase);
+      const placeholders = columns.map((_column, index) => `$${index + 1}`);
+      return execute(
+        `INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
+        Object.values(record),
+      );
+    },
+    updateRow: (table, id, changes) => {
+      const entries = Object.entries(changes as Record<string, unknown>).filter(
+        ([, value]) => value !== undefined,
+      );
+      if (entries.length === 0) return Promise.resolve();
+      const assignments = entries.map(([key], index) => `${toSnakeCase(key)} = $${index + 2}`);
+      return execute(`UPDATE ${table} SET ${assignments.join()} WHERE id = $1`, [
+        id,
+        ...entries.map(([, value]) => value),
+      ]);
+    },
+  };
+};

@@ -1,0 +1,19 @@
+import type { ServerEventPayloads, ShareEventPayloads } from '@sameway/contracts';
+
+type EventOf<Payloads> = {
+  [Name in keyof Payloads]: { event: Name; payload: Payloads[Name] };
+}[keyof Payloads];
+
+export type Delivery =
+  | ({ userId: string } & EventOf<ServerEventPayloads>)
+  | ({ shareToken: string } & EventOf<ShareEventPayloads>);
+
+export type EventPublisher = {
+  /**
+   * Delivers to this process's sockets at once and to other processes in one batch. Never throws.
+   * A share viewer is disconnected after it receives a trip whose status is `ended`.
+   */
+  publish: (deliveries: Delivery[]) => void;
+  /** Closes the user's sockets on every process: all of them, or those of one session. */
+  disconnectUser: (userId: string, sessionId?: string) => void;
+};

@@ -1,0 +1,5 @@
+import type { PushPayload } from '@sameway/contracts';
+
+export type PushSender = {
+  send: (userId: string, payload: PushPayload) => void;
+};

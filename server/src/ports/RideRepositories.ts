@@ -1,0 +1,1 @@
+export type RideRepositories = object;
