@@ -6,6 +6,7 @@ import { vehicleClassSchema } from './vehicles';
 export const POSITION_INTERVAL_MS = 5_000;
 export const POSITION_MAX_AGE_MS = 30_000;
 export const MAX_FIXES_PER_UPLOAD = 1_000;
+export const MAX_NEARBY_DRIVER_COUNT = 20;
 
 /** A GPS fix. It carries an age instead of a time, so the device's clock has no effect. */
 export const positionFixSchema = coordinatesSchema.extend({

@@ -45,7 +45,7 @@ export type FareLine = z.infer<typeof fareLineSchema>;
 /** A row of History. */
 export const rideSummarySchema = z.object({
   id: idSchema,
-  /** A driver who cancelled sees `cancelled`, whatever happened to the ride afterwards. */
+  /** A driver who cancelled sees `cancelled` by `driver` in History, and can no longer read the ride itself. */
   status: rideStatusSchema,
   viewerRole: roleSchema,
   class: vehicleClassSchema,

@@ -53,12 +53,11 @@ export const RIDE_ROUTES = {
   listNearbyDrivers: {
     method: 'get',
     path: '/drivers/nearby',
-    summary: 'List available drivers within 3 km; city is null outside every service area',
+    summary: 'List the 20 nearest available drivers within 3 km; city is null outside every service area',
     query: coordinatesQuerySchema,
     response: z.object({
       city: citySchema.nullable(),
       drivers: z.array(nearbyDriverSchema),
-      driverCount: z.number(),
     }),
   },
   createQuote: {

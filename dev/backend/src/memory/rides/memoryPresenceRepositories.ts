@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  AvailabilityRepository,
+  AvailableDriver,
+  FixRecord,
+  PositionRepository,
+  RidePosition,
+} from '@sameway/server/ports/PresenceRepositories';
+import {
+  deleteRows,
+  filterRows,
+  findActiveRide,
+  findRow,
+  toAsyncRepository,
+  updateRows,
+  type RideTables,
+} from './rideTables';
+
+const findAvailableDriver = (tables: RideTables, driverId: string): AvailableDriver | null => {
+  const availability = tables.availability.get(driverId);
+  const user = tables.users.get(driverId);
+  const position = tables.positions.get(driverId);
+  if (!availability || !position || !user?.vehicle || user.suspendedAt || findActiveRide(tables, driverId))
+    return null;
+  const pendingOffer = findRow(
+    tables.offers,
+    (offer) => offer.driverId === driverId && offer.response === 'pending',
+  );
+  return {
+    driverId,
+    listingId: availability.listingId,
+    destinationFilter: availability.destinationFilter,
+    lastRideEndedAtMs: availability.lastRideEndedAt?.getTime() ?? null,
+    displayName: user.displayName ?? '',
+    ratingAvg: user.ratingAvg,
+    ratingCount: user.ratingCount,
+    class: user.vehicle.class,
+    make: user.vehicle.make,
+    model: user.vehicle.model,
+    colour: user.vehicle.colour,
+    lat: position.lat,
+    lng: position.lng,
+    heading: position.heading,
+    recordedAtMs: position.recordedAt.getTime(),
+    hasPendingOffer: pendingOffer !== null,
+  };
+};
+
+export const createMemoryAvailabilityRepository = (tables: RideTables): AvailabilityRepository => {
+  const { availability } = tables;
+  const listAvailable = (driverIds: string[]): AvailableDriver[] =>
+    driverIds.flatMap((driverId) => findAvailableDriver(tables, driverId) ?? []);
+
+  return toAsyncRepository<AvailabilityRepository>({
+    find: (driverId) => availability.get(driverId) ?? null,
+    save: (record) => void availability.set(record.driverId, record),
+    remove: (driverId) => void availability.delete(driverId),
+    relist: (driverId, listing) =>
+      updateRows(availability, (record) => record.driverId === driverId, listing),
+    listAvailableDrivers: (positionRecordedAfter) =>
+      listAvailable([...availability.keys()]).filter(
+        (driver) => driver.recordedAtMs > positionRecordedAfter.getTime(),
+      ),
+    lockFirstFreeDriver: (driverIds, vehicleClass) =>
+      listAvailable(driverIds).find((driver) => driver.class === vehicleClass && !driver.hasPendingOffer)
+        ?.driverId ?? null,
+  });
+};
+
+const storeFix = (tables: RideTables, { accuracyMeters, ...fix }: FixRecord): RidePosition | null => {
+  const { userId, lat, lng, recordedAt } = fix;
+  const ride = findActiveRide(tables, userId);
+  const isPrivate = ride?.status === 'searching' && tables.users.get(userId)?.privacy.shareLocationOnlyInRide;
+  if (ride ? isPrivate : !tables.availability.has(userId)) return null;
+  if (ride?.driverId === userId) {
+    tables.tracePoints.set(randomUUID(), {
+      rideId: ride.id,
+      driverId: userId,
+      lat,
+      lng,
+      accuracyMeters,
+      recordedAt,
+    });
+  }
+
+  const previousPosition = tables.positions.get(userId);
+  if (previousPosition && previousPosition.recordedAt > recordedAt) return null;
+  const position = { ...fix, heading: fix.heading ?? previousPosition?.heading ?? null };
+  tables.positions.set(userId, position);
+  if (!ride) return null;
+
+  const { id: rideId, status, riderId, driverId, dropoff, dropoffPhase } = ride;
+  const links = filterRows(tables.shareLinks, (link) => link.rideId === rideId && !link.revoked);
+  const shareTokens = links.map((link) => link.token);
+  return { ...position, rideId, status, riderId, driverId, dropoff, dropoffPhase, shareTokens };
+};
+
+export const createMemoryPositionRepository = (tables: RideTables): PositionRepository =>
+  toAsyncRepository<PositionRepository>({
+    storeFixes: (fixes) => {
+      const positions = fixes.flatMap((fix) => storeFix(tables, fix) ?? []);
+      return [...new Map(positions.map((position) => [position.userId, position])).values()];
+    },
+    listByUsers: (userIds) => filterRows(tables.positions, (position) => userIds.includes(position.userId)),
+    listTrace: ({ rideId, driverId, start, end }) =>
+      filterRows(tables.tracePoints, (point) => point.rideId === rideId && point.driverId === driverId)
+        .filter((point) => point.recordedAt >= start && point.recordedAt <= end)
+        .sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime()),
+    deleteUnused: () => {
+      deleteRows(tables.tracePoints, (point) => tables.rides.get(point.rideId)?.endedAt !== null);
+      deleteRows(
+        tables.positions,
+        ({ userId }) => !tables.availability.has(userId) && !findActiveRide(tables, userId),
+      );
+    },
+  });
