@@ -14,6 +14,6 @@ export type EventPublisher = {
    * A share viewer is disconnected after it receives a trip whose status is `ended`.
    */
   publish: (deliveries: Delivery[]) => void;
-  /** Closes the user's sockets on every process: all of them, or those of one session. */
+  /** Call after removing all of the user's sessions, or one: every process drops their tokens and sockets. */
   disconnectUser: (userId: string, sessionId?: string) => void;
 };

@@ -19,6 +19,10 @@ export type UserRecord = {
   vehicle: VehicleRecord | null;
 };
 
+export type UserChanges = Partial<
+  Pick<UserRecord, 'role' | 'displayName' | 'phone' | 'photoId' | 'deletedAt'>
+>;
+
 export type UserRepository = {
   /** Finds deleted users too. */
   findById: (id: string) => Promise<UserRecord | null>;
@@ -26,4 +30,11 @@ export type UserRepository = {
   /** Like `findById`, holding the row (`FOR NO KEY UPDATE`) until the transaction ends. Lock a ride first. */
   lockById: (id: string) => Promise<UserRecord | null>;
   setRating: (id: string, rating: Pick<UserRecord, 'ratingAvg' | 'ratingCount'>) => Promise<void>;
+  findByPhone: (phone: string) => Promise<UserRecord | null>;
+  insert: (user: Omit<UserRecord, 'vehicle'>) => Promise<void>;
+  /** Leaves undefined members unchanged. */
+  update: (id: string, changes: UserChanges) => Promise<void>;
+  savePrivacy: (id: string, privacy: PrivacyPrefs) => Promise<void>;
+  saveVehicle: (vehicle: VehicleRecord) => Promise<void>;
+  removeVehicle: (driverId: string) => Promise<void>;
 };

@@ -1,0 +1,5 @@
+/** A failed connection to a host with several addresses is an AggregateError, whose own message is empty. */
+export const describeError = (error: unknown): string => {
+  if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
+  return error instanceof Error ? error.message : String(error);
+};

@@ -1,0 +1,4 @@
+export type SmsSender = {
+  /** Resolves once the gateway has accepted the message. `phone` is in E.164 form. */
+  send: (phone: string, text: string) => Promise<void>;
+};
