@@ -10,7 +10,7 @@ import type {
 export type RealtimeStatus = 'stopped' | 'connecting' | 'connected' | 'interrupted';
 
 export type RealtimeClient = {
-  /** Connects, and keeps reconnecting until `stop`. */
+  /** Connects, replacing any open connection, and keeps reconnecting until `stop`. */
   start: () => void;
   stop: () => void;
   /** Skips the remaining backoff. Has no effect while connected or stopped. */
@@ -34,7 +34,7 @@ export type RealtimeClient = {
 
 export type RealtimeCredentials = {
   /** Called before every connection attempt. */
-  getAccessToken: () => Promise<string | null>;
+  getAccessToken: () => string | undefined;
   /** Called after the server rejected `accessToken` in the handshake. */
-  renewAccessToken: (accessToken: string) => Promise<unknown>;
+  renewAccessToken: (accessToken: string | undefined) => Promise<unknown>;
 };

@@ -1,7 +1,6 @@
-import type { ComponentType } from 'react';
 import type { DeviceService } from './DeviceService';
 import type { LocationService } from './LocationService';
-import type { MapViewProps } from './MapView';
+import type { MapView } from './MapView';
 import type { PushService } from './PushService';
 import type { RealtimeClient } from './RealtimeClient';
 import type { KeyValueStorage, TokenStorage } from './Storage';
@@ -14,5 +13,5 @@ export type Services = {
   location: LocationService;
   device: DeviceService;
   createPushService: (realtime: RealtimeClient) => PushService;
-  MapView: ComponentType<MapViewProps>;
+  MapView: MapView;
 };

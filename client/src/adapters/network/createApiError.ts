@@ -1,0 +1,4 @@
+import { ApiError, type ErrorBody } from '@sameway/contracts';
+
+export const createApiError = ({ code, message, ...details }: ErrorBody): ApiError =>
+  new ApiError(code, message, details);

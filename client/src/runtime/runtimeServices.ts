@@ -1,0 +1,4 @@
+import type { AppRuntime } from './AppRuntime';
+
+/** Each runs from launch, with or without views, and returns its stop function. */
+export const RUNTIME_SERVICES: ((runtime: AppRuntime) => () => void)[] = [];
