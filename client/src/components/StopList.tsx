@@ -1,0 +1,47 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StopMarker, type StopKind } from './StopMarker';
+import { Text } from './Text';
+
+const STOP_NAMES: Record<StopKind, string> = { pickup: 'Pickup', dropoff: 'Drop-off' };
+
+type Stop = { label: string; detail?: string };
+type StopStyleProps = { isBold?: boolean; numberOfLines?: number };
+
+const StopRow = ({
+  kind,
+  stop,
+  isBold = false,
+  numberOfLines = 2,
+}: StopStyleProps & { kind: StopKind; stop: Stop }): ReactElement => (
+  <View
+    accessible
+    aria-label={`${STOP_NAMES[kind]}: ${[stop.label, stop.detail].filter(Boolean).join(', ')}`}
+    className="flex-row gap-3"
+  >
+    <View className="items-center gap-1 pt-1">
+      <StopMarker kind={kind} />
+      {kind === 'pickup' && <View className="w-0.5 flex-1 rounded-full bg-border-strong" />}
+    </View>
+    <View className={clsx('flex-1', kind === 'pickup' && 'pb-3')}>
+      <Text weight={isBold ? 'bold' : 'medium'} numberOfLines={numberOfLines}>
+        {stop.label}
+      </Text>
+      {stop.detail !== undefined && (
+        <Text variant="caption" tone="muted">
+          {stop.detail}
+        </Text>
+      )}
+    </View>
+  </View>
+);
+
+type StopListProps = StopStyleProps & { pickup: Stop; dropoff: Stop; className?: string };
+
+export const StopList = ({ pickup, dropoff, className, ...styleProps }: StopListProps): ReactElement => (
+  <View className={className}>
+    <StopRow kind="pickup" stop={pickup} {...styleProps} />
+    <StopRow kind="dropoff" stop={dropoff} {...styleProps} />
+  </View>
+);

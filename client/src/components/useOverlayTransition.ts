@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+
+const ENTER_DURATION_MS = 260;
+const EXIT_DURATION_MS = 160;
+
+type OverlayTransition = {
+  /** Stays true until the exit animation has ended. */
+  isMounted: boolean;
+  progress: SharedValue<number>;
+};
+
+export const useOverlayTransition = (isOpen: boolean): OverlayTransition => {
+  const progress = useSharedValue(0);
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    const duration = isOpen ? ENTER_DURATION_MS : EXIT_DURATION_MS;
+    progress.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
+  }, [isOpen, progress]);
+
+  useEffect(() => {
+    if (isOpen || !isMounted) return undefined;
+    const timeout = setTimeout(() => {
+      setIsMounted(false);
+    }, EXIT_DURATION_MS);
+    return () => {
+      clearTimeout(timeout);
+    };
+  }, [isOpen, isMounted]);
+
+  return { isMounted, progress };
+};
