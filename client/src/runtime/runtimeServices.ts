@@ -1,4 +1,5 @@
+import { startLocationReporting } from '../features/location/startLocationReporting';
 import type { AppRuntime } from './AppRuntime';
 
 /** Each runs from launch, with or without views, and returns its stop function. */
-export const RUNTIME_SERVICES: ((runtime: AppRuntime) => () => void)[] = [];
+export const RUNTIME_SERVICES: ((runtime: AppRuntime) => () => void)[] = [startLocationReporting];
