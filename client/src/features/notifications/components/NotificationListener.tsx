@@ -1,0 +1,39 @@
+import type { PushPayload } from '@sameway/contracts';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { showToast } from '../../../components/toastStore';
+import { useRuntime } from '../../../runtime/runtimeContext';
+import { goHome, openRide, openRideChat, openRideCompletion } from '../../navigation/navigationActions';
+import type { RideState } from '../../ride/createRideState';
+
+const openPushScreen = ({ kind, rideId }: PushPayload, rides: RideState): void => {
+  if (kind === 'chat') openRideChat(rideId);
+  else if (rides.getUserState()?.completedRideId === rideId) openRideCompletion(rideId);
+  else if (kind === 'ride_status') openRide(rideId);
+  else if (rides.getActiveRide() === null) goHome();
+};
+
+/** Opens the screen of a tapped notification, and shows a toast for a push that arrives in the foreground. */
+export const NotificationListener = (): null => {
+  const { push, rides } = useRuntime();
+  const pathname = usePathname();
+
+  const showPushToast = useEffectEvent((payload: PushPayload): void => {
+    const isRideVisible = pathname.startsWith(`/ride/${payload.rideId}`);
+    // An offer has its own card on every screen.
+    if (AppState.currentState !== 'active' || isRideVisible || payload.kind === 'offer') return;
+    showToast(payload.body, {
+      title: payload.title,
+      action: {
+        label: payload.kind === 'chat' ? 'Reply' : 'View',
+        onPress: () => openPushScreen(payload, rides),
+      },
+    });
+  });
+
+  useEffect(() => push.onMessage((payload) => showPushToast(payload)), [push]);
+  useEffect(() => push.onOpen((payload) => openPushScreen(payload, rides)), [push, rides]);
+
+  return null;
+};
