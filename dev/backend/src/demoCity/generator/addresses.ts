@@ -35,18 +35,14 @@ const formatAddress = ({ street, houseNumber }: Plot): string => `${houseNumber}
 const createPlots = (edges: Edge[]): Plot[] => {
   const lengthByStreet = new Map<string, number>();
   return edges.flatMap(({ street: { name }, points }) =>
-    listSegments([...sampleLine(points, PLOT_WIDTH_METERS / 2), getItem(points, -1)]).flatMap((segment) => {
+    listSegments([...sampleLine(points, PLOT_WIDTH_METERS), getItem(points, -1)]).flatMap((segment) => {
       const lengthMeters = lengthByStreet.get(name) ?? 0;
       lengthByStreet.set(name, lengthMeters + measureDistance(...segment));
       const oddNumber = 2 * Math.floor(lengthMeters / PLOT_WIDTH_METERS) + 1;
-      return [
-        { ...offsetPoint(segment[0], segment, PLOT_OFFSET_METERS), street: name, houseNumber: oddNumber },
-        {
-          ...offsetPoint(segment[0], segment, -PLOT_OFFSET_METERS),
-          street: name,
-          houseNumber: oddNumber + 1,
-        },
-      ];
+      return [PLOT_OFFSET_METERS, -PLOT_OFFSET_METERS].map((offsetMeters, sideIndex) => {
+        const { x, y } = offsetPoint(segment[0], segment, offsetMeters);
+        return { x, y, street: name, houseNumber: oddNumber + sideIndex };
+      });
     }),
   );
 };
@@ -69,7 +65,11 @@ export const createBuildingFeatures = (footprints: Path[], edges: Edge[]): Featu
   const plotIndex = indexPoints(plots);
   const usedNames = new Set(landmarks.map(formatAddress));
 
-  const claimName = (name: string): boolean => usedNames.size !== usedNames.add(name).size;
+  const claimName = (name: string): boolean => {
+    const isFree = !usedNames.has(name);
+    usedNames.add(name);
+    return isFree;
+  };
   const pickItem = <Item>(items: Item[]): Item => getItem(items, Math.floor(random() * items.length));
 
   return footprints.flatMap((footprint) => {

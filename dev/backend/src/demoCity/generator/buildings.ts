@@ -1,6 +1,7 @@
 import { simplifyPathD } from 'clipper2-ts';
 import seedrandom from 'seedrandom';
 import { CITY_CENTER } from '../plan/layout';
+import type { Point } from '../projection';
 import {
   closeRing,
   createRange,
@@ -16,9 +17,9 @@ import {
 type Zone = { maxDistanceMeters: number; lotWidthMeters: number; gapMeters: number; occupancy: number };
 
 const ZONES: Zone[] = [
-  { maxDistanceMeters: 2900, lotWidthMeters: 34, gapMeters: 3, occupancy: 0.96 },
-  { maxDistanceMeters: 4200, lotWidthMeters: 55, gapMeters: 14, occupancy: 0.6 },
-  { maxDistanceMeters: Infinity, lotWidthMeters: 60, gapMeters: 30, occupancy: 0.4 },
+  { maxDistanceMeters: 3000, lotWidthMeters: 38, gapMeters: 3, occupancy: 0.96 },
+  { maxDistanceMeters: 4200, lotWidthMeters: 60, gapMeters: 14, occupancy: 0.75 },
+  { maxDistanceMeters: Infinity, lotWidthMeters: 65, gapMeters: 32, occupancy: 0.5 },
 ];
 
 const MIN_DEPTH_METERS = 17;
@@ -27,11 +28,7 @@ const MIN_FRONTAGE_METERS = 14;
 const SETBACK_METERS = 2;
 
 /** Rectangles along one side of an anticlockwise block. */
-const createFrontage = (
-  side: Parameters<typeof offsetPoint>[1],
-  zone: Zone,
-  random: () => number,
-): Path[] => {
+const createFrontage = (side: [Point, Point], zone: Zone, random: () => number): Path[] => {
   const sideMeters = measureDistance(...side);
   // The last building of the previous side occupies the corner.
   const frontageMeters = sideMeters - MAX_DEPTH_METERS - SETBACK_METERS - 1;

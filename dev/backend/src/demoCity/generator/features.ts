@@ -2,7 +2,14 @@ import { areaD } from 'clipper2-ts';
 import seedrandom from 'seedrandom';
 import { DEMO_CITY } from '../demoCity';
 import { CITY_CENTER, LAYOUT } from '../plan/layout';
-import { closeRing, createIrregularRing, isInsideRing, type Path } from './geometry';
+import {
+  closeRing,
+  createIrregularRing,
+  getCentroid,
+  isInsideRing,
+  subtractAreas,
+  type Path,
+} from './geometry';
 import type { River, Street } from './mainRoads';
 import type { Feature, Tags } from './osmXml';
 import type { Edge } from './roadNetwork';
@@ -25,7 +32,7 @@ export const createRoadFeatures = (edges: Edge[], river: River): Feature[] => {
   const ways: (Edge & { isBridge: boolean })[] = [];
   for (const edge of edges) {
     const isBridge =
-      edge.street.highway !== 'residential' && edge.points.some((point) => isInsideRing(point, river.water));
+      edge.street.highway !== 'residential' && isInsideRing(getCentroid(edge.points), river.water);
     const way = ways.at(-1);
     if (way?.street === edge.street && way.endKey === edge.startKey && way.isBridge === isBridge) {
       way.points.push(...edge.points.slice(1));
@@ -64,8 +71,15 @@ export const selectParks = (blocks: Path[]): { parks: Feature[]; builtBlocks: Pa
   return { parks, builtBlocks };
 };
 
+export const createWoodFeatures = (clearedAreas: Path[]): Feature[] =>
+  LAYOUT.woods.flatMap((wood) =>
+    subtractAreas([createIrregularRing(wood)], clearedAreas).map((ring) =>
+      createArea(ring, { natural: 'wood', ...(isInsideRing(wood, ring) ? { name: wood.name } : {}) }),
+    ),
+  );
+
 export const createLandscapeFeatures = (river: River, railway: Path): Feature[] => [
-  ...LAYOUT.woods.map((wood) => createArea(createIrregularRing(wood), { natural: 'wood', name: wood.name })),
+  createArea(river.banks, { leisure: 'park' }),
   ...LAYOUT.lakes.map((lake) => createArea(createIrregularRing(lake), { natural: 'water', name: lake.name })),
   createArea(river.water, { natural: 'water', water: 'river' }),
   { points: river.centerLine, tags: { waterway: 'river', name: 'River Alder' } },

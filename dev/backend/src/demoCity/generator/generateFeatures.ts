@@ -1,4 +1,4 @@
-import { areaD, differenceD, FillRule, unionD } from 'clipper2-ts';
+import { areaD, FillRule, unionD } from 'clipper2-ts';
 import { LAYOUT } from '../plan/layout';
 import { createBuildingFeatures, createLandmarkFeatures } from './addresses';
 import { createFootprints } from './buildings';
@@ -7,9 +7,10 @@ import {
   createLandscapeFeatures,
   createPlaceFeatures,
   createRoadFeatures,
+  createWoodFeatures,
   selectParks,
 } from './features';
-import { bufferLines, createCurve, createIrregularRing, createLoop, type Path } from './geometry';
+import { bufferLines, createCurve, createIrregularRing, createLoop, subtractAreas } from './geometry';
 import { createMainRoads, createRiver } from './mainRoads';
 import type { Feature } from './osmXml';
 import { pruneEdges } from './pruneEdges';
@@ -20,9 +21,6 @@ const RAILWAY_HALF_WIDTH_METERS = 22;
 const SIDE_STREET_HALF_WIDTH_METERS = 7;
 const MAIN_ROAD_HALF_WIDTH_METERS = 12;
 const MIN_BLOCK_SQUARE_METERS = 900;
-
-const subtractAreas = (areas: Path[], excludedAreas: Path[]): Path[] =>
-  differenceD(areas, excludedAreas, FillRule.NonZero);
 
 export const generateFeatures = (): Feature[] => {
   const river = createRiver();
@@ -52,6 +50,7 @@ export const generateFeatures = (): Feature[] => {
   return [
     ...roads,
     ...parks,
+    ...createWoodFeatures([...settlements, river.corridor]),
     ...createLandscapeFeatures(river, railway),
     ...createAirportFeatures(),
     ...createPlaceFeatures(),

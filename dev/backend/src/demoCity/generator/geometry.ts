@@ -1,8 +1,10 @@
 import {
   ClipperD,
   ClipType,
+  differenceD,
   EndType,
   FillRule,
+  getBoundsD,
   inflatePathsD,
   JoinType,
   pointInPolygonD,
@@ -15,10 +17,15 @@ import { rotatePoint, type Point } from '../projection';
 
 /** A polyline, or a polygon ring without a repeated first point. */
 export type Path = Point[];
-export type Circle = Point & { radius: number };
+type Circle = Point & { radius: number };
 
 const CURVE_STEP_METERS = 30;
 const SIMPLIFY_TOLERANCE_METERS = 0.4;
+const RING_NOISE_OCTAVES = [
+  { frequency: 0.45, amplitude: 0.3 },
+  { frequency: 1.3, amplitude: 0.1 },
+  { frequency: 3.5, amplitude: 0.025 },
+];
 
 export const getNoise = createNoise2D(seedrandom('noise'));
 
@@ -54,8 +61,11 @@ export const getCentroid = (path: Path): Point => ({
   y: path.reduce((total, { y }) => total + y, 0) / path.length,
 });
 
-export const isInsideRing = (point: Point, ring: Path): boolean =>
-  pointInPolygonD(point, ring) !== PointInPolygonResult.IsOutside;
+export const isInsideRing = (point: Point, ring: Path): boolean => {
+  const { left, right, top, bottom } = getBoundsD(ring);
+  const isInsideBounds = point.x >= left && point.x <= right && point.y >= top && point.y <= bottom;
+  return isInsideBounds && pointInPolygonD(point, ring) !== PointInPolygonResult.IsOutside;
+};
 
 /** Moves `point` perpendicular to the direction from `start` to `end`; positive `meters` move it left. */
 export const offsetPoint = (point: Point, [start, end]: [Point, Point], meters: number): Point => {
@@ -112,20 +122,25 @@ export const createLoop = (controlPoints: Path): Path =>
 
 /** An anticlockwise ring whose radius varies with noise, for lakes, woods and villages. */
 export const createIrregularRing = (circle: Circle): Path =>
-  createLoop(
-    createRange(12).map((index) => {
-      const direction = rotatePoint({ x: 1, y: 0 }, index * 30);
-      const radius =
-        circle.radius * (1 + 0.28 * getNoise(circle.x + direction.x * 0.8, circle.y + direction.y * 0.8));
-      return { x: circle.x + direction.x * radius, y: circle.y + direction.y * radius };
-    }),
-  );
+  createRange(120).map((index) => {
+    const direction = rotatePoint({ x: 1, y: 0 }, index * 3);
+    const variation = RING_NOISE_OCTAVES.reduce(
+      (total, { frequency, amplitude }) =>
+        total + amplitude * getNoise(circle.x + direction.x * frequency, circle.y + direction.y * frequency),
+      0,
+    );
+    const radius = circle.radius * (1 + variation);
+    return { x: circle.x + direction.x * radius, y: circle.y + direction.y * radius };
+  });
 
 export const bufferLines = (lines: Path[], meters: number): Path[] =>
   inflatePathsD(lines, meters, JoinType.Miter, EndType.Square);
 
 export const bufferRings = (rings: Path[], meters: number): Path[] =>
   inflatePathsD(rings, meters, JoinType.Miter, EndType.Polygon);
+
+export const subtractAreas = (areas: Path[], excludedAreas: Path[]): Path[] =>
+  differenceD(areas, excludedAreas, FillRule.NonZero);
 
 /** The parts of `line` inside the polygon that `rings` describe. */
 export const clipLine = (line: Path, rings: Path[]): Path[] => {

@@ -1,6 +1,15 @@
 import { LANDMARKS } from '../plan/landmarks';
 import { LAYOUT } from '../plan/layout';
-import { closeRing, createCurve, createLoop, getNoise, offsetLine, type Path } from './geometry';
+import type { Point } from '../projection';
+import {
+  closeRing,
+  createCurve,
+  createLoop,
+  getNoise,
+  offsetLine,
+  simplifyLine,
+  type Path,
+} from './geometry';
 
 export type Street = {
   name: string;
@@ -10,22 +19,25 @@ export type Street = {
   points: Path;
 };
 
-export type River = { centerLine: Path; water: Path; corridor: Path };
+/** `water` lies inside the grass `banks`, which lie inside the `corridor` between the embankment roads. */
+export type River = { centerLine: Path; water: Path; banks: Path; corridor: Path };
 
 const EMBANKMENT_OFFSET_METERS = 112;
 const EMBANKMENT_MIN_Y = -3000;
 const EMBANKMENT_MAX_Y = 5700;
 
-const createBandRing = (line: Path, getHalfWidth: Parameters<typeof offsetLine>[1]): Path => [
-  ...offsetLine(line, (point) => -getHalfWidth(point)),
-  ...offsetLine(line, getHalfWidth).toReversed(),
-];
+const createBandRing = (line: Path, getHalfWidth: (point: Point) => number): Path =>
+  simplifyLine([
+    ...offsetLine(line, (point) => -getHalfWidth(point)),
+    ...offsetLine(line, getHalfWidth).toReversed(),
+  ]);
 
 export const createRiver = (): River => {
   const centerLine = createCurve(LAYOUT.river);
   return {
     centerLine,
     water: createBandRing(centerLine, ({ x, y }) => 74 + 14 * getNoise(x / 1500, y / 1500)),
+    banks: createBandRing(centerLine, () => EMBANKMENT_OFFSET_METERS - 10),
     corridor: createBandRing(centerLine, () => EMBANKMENT_OFFSET_METERS),
   };
 };

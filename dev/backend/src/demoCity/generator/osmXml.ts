@@ -17,7 +17,7 @@ const formatTags = (tags: Tags): string =>
 export const formatOsmXml = (features: Feature[]): string => {
   const nodeLines: string[] = [];
   const wayLines: string[] = [];
-  const nodeIdByKey = new Map<string, number>();
+  const nodeIdByKey = new Map<number, number>();
 
   const addNode = (point: Point, tags?: Tags): number => {
     const id = nodeLines.length + 1;

@@ -1,13 +1,15 @@
 import KDBush from 'kdbush';
 import seedrandom from 'seedrandom';
 import { LAYOUT } from '../plan/layout';
-import { getCentroid, measureDistance, measureLength, sampleLine, type Path } from './geometry';
+import { rotatePoint, type Point } from '../projection';
+import { getCentroid, measureLength, sampleLine, type Path } from './geometry';
 import type { Street } from './mainRoads';
-import { keepStronglyConnectedEdges, removeShortDeadEnds, type Edge } from './roadNetwork';
+import { keepStronglyConnectedEdges, removeDeadEnds, type Edge } from './roadNetwork';
 
-const SAMPLE_STEP_METERS = 10;
+const SAMPLE_STEP_METERS = 14;
 const MIN_ROAD_SEPARATION_METERS = 36;
 const MIN_PARALLEL_LENGTH_METERS = 48;
+const PARK_BORDER_METERS = 170;
 const TWO_WAY_REMOVAL_PROBABILITY = 0.13;
 
 export const indexPoints = (points: Path): KDBush => {
@@ -15,6 +17,12 @@ export const indexPoints = (points: Path): KDBush => {
   for (const { x, y } of points) spatialIndex.add(x, y);
   return spatialIndex.finish();
 };
+
+const isNearPark = (point: Point, marginMeters: number): boolean =>
+  LAYOUT.parks.some((park) => {
+    const { x, y } = rotatePoint({ x: point.x - park.x, y: point.y - park.y }, -park.angle);
+    return Math.abs(x) < park.width / 2 + marginMeters && Math.abs(y) < park.depth / 2 + marginMeters;
+  });
 
 /** Removes side-street edges inside parks, alongside main roads, and at random, which leaves T-junctions. */
 export const pruneEdges = (edges: Edge[], mainRoads: Street[]): Edge[] => {
@@ -29,18 +37,16 @@ export const pruneEdges = (edges: Edge[], mainRoads: Street[]): Edge[] => {
     );
     return nearSamples.length > 0.85 * samples.length;
   };
-  const isInPark = (samples: Path): boolean => {
-    const midpoint = getCentroid(samples);
-    return LAYOUT.parks.some((park) => measureDistance(park, midpoint) < park.radius);
-  };
   const isKept = ({ street, points }: Edge): boolean => {
     if (mainRoads.includes(street)) return true;
     const samples = sampleLine(points, SAMPLE_STEP_METERS);
-    if (isInPark(samples)) return false;
+    const midpoint = getCentroid(samples);
+    if (isNearPark(midpoint, 0)) return false;
     if (measureLength(points) < MIN_PARALLEL_LENGTH_METERS) return true;
     if (isAlongsideMainRoad(samples)) return false;
+    if (isNearPark(midpoint, PARK_BORDER_METERS)) return true;
     return street.isOneWay || street.highway !== 'residential' || random() > TWO_WAY_REMOVAL_PROBABILITY;
   };
 
-  return removeShortDeadEnds(keepStronglyConnectedEdges(edges.filter(isKept)));
+  return removeDeadEnds(keepStronglyConnectedEdges(edges.filter(isKept)));
 };

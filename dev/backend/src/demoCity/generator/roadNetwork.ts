@@ -6,14 +6,14 @@ import { getItem, listSegments, measureDistance, measureLength, type Path } from
 import type { Street } from './mainRoads';
 
 /** The part of a street between two neighbouring junctions. */
-export type Edge = { street: Street; points: Path; startKey: string; endKey: string };
+export type Edge = { street: Street; points: Path; startKey: number; endKey: number };
 
-const MIN_DEAD_END_LENGTH_METERS = 70;
+const MIN_DEAD_END_LENGTH_METERS = 200;
 
 const roundPoint = ({ x, y }: Point): Point => ({ x: Math.round(x * 10) / 10, y: Math.round(y * 10) / 10 });
 
-/** Points with the same key are one node. */
-export const getPointKey = ({ x, y }: Point): string => `${Math.round(x * 10)},${Math.round(y * 10)}`;
+/** Points with the same key are one node. The key is unique within 50 km of the origin. */
+export const getPointKey = ({ x, y }: Point): number => Math.round(x * 10) * 1_000_000 + Math.round(y * 10);
 
 const getBox = ([start, end]: [Point, Point]): [number, number, number, number] => [
   Math.min(start.x, end.x),
@@ -74,23 +74,24 @@ export const splitIntoEdges = (streets: Street[]): Edge[] => {
   });
 };
 
-export const removeShortDeadEnds = (edges: Edge[]): Edge[] => {
+/** Residential dead ends go entirely. Of other roads, only the stubs that overshoot a junction go. */
+export const removeDeadEnds = (edges: Edge[]): Edge[] => {
   const degrees = countBy(
     edges.flatMap(({ startKey, endKey }) => [startKey, endKey]),
     (key) => key,
   );
   const keptEdges = edges.filter(
-    (edge) =>
-      (degrees[edge.startKey] !== 1 && degrees[edge.endKey] !== 1) ||
-      measureLength(edge.points) >= MIN_DEAD_END_LENGTH_METERS,
+    ({ street, points, startKey, endKey }) =>
+      (degrees[startKey] !== 1 && degrees[endKey] !== 1) ||
+      (street.highway !== 'residential' && measureLength(points) >= MIN_DEAD_END_LENGTH_METERS),
   );
-  return keptEdges.length === edges.length ? edges : removeShortDeadEnds(keptEdges);
+  return keptEdges.length === edges.length ? edges : removeDeadEnds(keptEdges);
 };
 
-type Arc = { from: string; to: string };
+type Arc = { from: number; to: number };
 
-const findReachableKeys = (arcs: Arc[], originKey: string): Set<string> => {
-  const arcsByOrigin: Partial<Record<string, Arc[]>> = groupBy(arcs, ({ from }) => from);
+const findReachableKeys = (arcs: Arc[], originKey: number): Set<number> => {
+  const arcsByOrigin: Partial<Record<number, Arc[]>> = groupBy(arcs, ({ from }) => from);
   const reachableKeys = new Set([originKey]);
   for (const key of reachableKeys) {
     for (const { to } of arcsByOrigin[key] ?? []) reachableKeys.add(to);

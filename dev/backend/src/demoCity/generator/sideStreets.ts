@@ -1,4 +1,4 @@
-import { differenceD, FillRule, getBoundsPathsD, isPositiveD } from 'clipper2-ts';
+import { getBoundsPathsD, isPositiveD } from 'clipper2-ts';
 import { minBy, sortBy } from 'es-toolkit';
 import seedrandom from 'seedrandom';
 import { LAYOUT, type District } from '../plan/layout';
@@ -17,6 +17,7 @@ import {
   measureLength,
   sampleLine,
   simplifyLine,
+  subtractAreas,
   type Path,
 } from './geometry';
 import type { Street } from './mainRoads';
@@ -79,6 +80,13 @@ const warpPoint = ({ x, y }: Point, district: District): Point => {
   };
 };
 
+/** Clipping does not preserve the direction of a line. */
+const orientLike = (part: Path, line: Path): Path => {
+  const origin = getItem(line, 0);
+  const isReversed = measureDistance(origin, getItem(part, 0)) > measureDistance(origin, getItem(part, -1));
+  return isReversed ? part.toReversed() : part;
+};
+
 const createDistrictLines = (district: District, area: Path[]): PatternLine[] => {
   const { left, right, top, bottom } = getBoundsPathsD(area);
   const extentMeters = Math.hypot(Math.max(-left, right), Math.max(-top, bottom));
@@ -92,13 +100,6 @@ const createDistrictLines = (district: District, area: Path[]): PatternLine[] =>
       .filter((part) => measureLength(part) >= MIN_STREET_LENGTH_METERS)
       .map((part) => ({ ...line, points: orientLike(part, points) }));
   });
-};
-
-/** Clipping does not preserve the direction of a line. */
-const orientLike = (part: Path, line: Path): Path => {
-  const origin = getItem(line, 0);
-  const isReversed = measureDistance(origin, getItem(part, 0)) > measureDistance(origin, getItem(part, -1));
-  return isReversed ? part.toReversed() : part;
 };
 
 /** Unique names. The first suffixes go to the longest streets. */
@@ -122,7 +123,7 @@ export const createSideStreets = (land: Path[], mainRoads: Street[]): Street[] =
     mainRoads.map(({ points }) => points),
     1,
   );
-  const faces = differenceD(land, roadAreas, FillRule.NonZero).filter(isPositiveD);
+  const faces = subtractAreas(land, roadAreas).filter(isPositiveD);
   const faceDistricts = faces.map((face) => {
     const centroid = getCentroid(sampleLine(closeRing(face), PATTERN_STEP_METERS));
     const candidates = LAYOUT.districts.filter(

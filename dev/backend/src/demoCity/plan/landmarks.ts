@@ -14,8 +14,8 @@ export const LANDMARKS = {
     name: 'Central Station',
     street: 'Harbour Road',
     houseNumber: 1,
-    x: 3235,
-    y: 1065,
+    x: 3250,
+    y: 1085,
     tags: { railway: 'station' },
   },
   centralLibrary: {
@@ -45,7 +45,7 @@ export const LANDMARKS = {
   hospital: {
     name: 'St Anne’s Hospital',
     street: 'Western Avenue',
-    houseNumber: 120,
+    houseNumber: 440,
     x: -1100,
     y: 2225,
     tags: { amenity: 'hospital' },
@@ -53,7 +53,7 @@ export const LANDMARKS = {
   university: {
     name: 'Aldermere University',
     street: 'College Road',
-    houseNumber: 150,
+    houseNumber: 132,
     x: 4900,
     y: 3220,
     tags: { amenity: 'university' },
@@ -61,7 +61,7 @@ export const LANDMARKS = {
   stadium: {
     name: 'Meadowbank Stadium',
     street: 'Southgate Road',
-    houseNumber: 200,
+    houseNumber: 296,
     x: 3520,
     y: -1400,
     tags: { leisure: 'stadium' },
@@ -85,7 +85,7 @@ export const LANDMARKS = {
   market: {
     name: 'Northfield Market Hall',
     street: 'Northfield Road',
-    houseNumber: 210,
+    houseNumber: 256,
     x: 1320,
     y: 4600,
     tags: { shop: 'mall' },

@@ -24,6 +24,14 @@ const districtSchema = pointSchema.extend({
 });
 export type District = z.infer<typeof districtSchema>;
 
+/** A park is the block that remains once the side streets inside its rectangle are removed. */
+const parkSchema = pointSchema.extend({
+  name: z.string(),
+  width: z.number(),
+  depth: z.number(),
+  angle: z.number(),
+});
+
 const layoutSchema = z.object({
   urbanOutline: pathSchema,
   villages: z.array(namedCircleSchema),
@@ -32,8 +40,7 @@ const layoutSchema = z.object({
   ringRoads: z.array(roadSchema),
   avenues: z.array(roadSchema),
   districts: z.array(districtSchema),
-  /** A park is the block that remains once the side streets inside its circle are removed. */
-  parks: z.array(namedCircleSchema),
+  parks: z.array(parkSchema),
   woods: z.array(namedCircleSchema),
   lakes: z.array(namedCircleSchema),
   airport: z.object({
@@ -48,4 +55,4 @@ const layoutSchema = z.object({
 /** The large-scale features of the city. Every length is in metres. */
 export const LAYOUT = layoutSchema.parse(layoutJson);
 
-export const CITY_CENTER = { x: 2000, y: 1500 };
+export const CITY_CENTER = { x: 1600, y: 1400 };
