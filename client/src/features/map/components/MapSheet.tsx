@@ -1,0 +1,108 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { FLOATING_SHADOW } from '../../../theme/shadows';
+
+const HANDLE_HEIGHT = 22;
+const TITLE_HEIGHT = 58;
+const EXPANDED_INDEX = 1;
+const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 12 };
+
+type MapSheetProps = {
+  children: ReactNode;
+  footer: ReactNode;
+  maxHeight: number;
+  bottomInset: number;
+  /** A change of this value expands a collapsed sheet. */
+  contentKey: string | undefined;
+  onHeightChange: (height: number) => void;
+};
+
+const SheetBackground = ({ style }: BottomSheetBackgroundProps): ReactElement => (
+  <View pointerEvents="none" style={style}>
+    <View className="flex-1 rounded-t-sheet bg-background" style={FLOATING_SHADOW} />
+  </View>
+);
+
+const SheetHandle = (): ReactElement => (
+  <View className="items-center pt-2" style={{ height: HANDLE_HEIGHT }}>
+    <View className="h-1 w-10 rounded-full bg-border-strong" />
+  </View>
+);
+
+/**
+ * As tall as its content, up to `maxHeight`, and collapsible to its title. It measures itself instead of
+ * using dynamic sizing, because the camera needs the final height before the sheet starts to move.
+ */
+export const MapSheet = ({
+  children,
+  footer,
+  maxHeight,
+  bottomInset,
+  contentKey,
+  onHeightChange,
+}: MapSheetProps): ReactElement => {
+  const sheetRef = useRef<BottomSheet>(null);
+  const [contentHeight, setContentHeight] = useState<number | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  const expandedHeight = Math.ceil(
+    Math.min(maxHeight, HANDLE_HEIGHT + (contentHeight ?? TITLE_HEIGHT) + footerHeight),
+  );
+  const collapsedHeight = Math.min(HANDLE_HEIGHT + TITLE_HEIGHT + bottomInset, expandedHeight - 1);
+  const height = isCollapsed ? collapsedHeight : expandedHeight;
+  const isMeasured = contentHeight !== null;
+  const isScrollable = isMeasured && HANDLE_HEIGHT + contentHeight + footerHeight > maxHeight;
+
+  useEffect(() => {
+    if (isMeasured) onHeightChange(height);
+  }, [isMeasured, height, onHeightChange]);
+
+  useEffect(() => {
+    sheetRef.current?.expand();
+  }, [contentKey]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      index={EXPANDED_INDEX}
+      snapPoints={[collapsedHeight, expandedHeight]}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      // The default would merge the whole sheet into one screen reader element.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={(index) => {
+        setIsCollapsed(index < EXPANDED_INDEX);
+      }}
+    >
+      <BottomSheetScrollView
+        testID="map-sheet"
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_width, measuredHeight) => {
+          if (measuredHeight > 0) setContentHeight(measuredHeight);
+        }}
+      >
+        {children}
+      </BottomSheetScrollView>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.width > 0) setFooterHeight(layout.height);
+        }}
+        style={{ paddingBottom: bottomInset }}
+      >
+        {footer ? (
+          <View className="px-5 pb-1 pt-1">
+            {isScrollable && <View className="absolute -top-px left-0 right-0 h-px bg-border" />}
+            {footer}
+          </View>
+        ) : null}
+      </View>
+    </BottomSheet>
+  );
+};
