@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../src/components/Screen';
+
+const Route = (): ReactElement => (
+  <Screen header="tab" title="Home">
+    {null}
+  </Screen>
+);
+
+export default Route;

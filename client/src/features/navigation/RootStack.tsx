@@ -1,0 +1,34 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import type { ReactElement } from 'react';
+import { recordStackRoutes } from './navigationActions';
+import { ACCOUNT_ROUTES, MAIN_ROUTES, MODAL_ROUTES, SIGNED_OUT_ROUTES } from './routeNames';
+import type { AppStage } from './useAppStage';
+
+// A native modal would cover the connection banner, toasts and the driver's offer.
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+};
+
+const renderScreens = (names: string[], options?: NativeStackNavigationOptions): ReactElement[] =>
+  names.map((name) => <Stack.Screen key={name} name={name} options={options} />);
+
+export const RootStack = ({ stage }: { stage: AppStage }): ReactElement => (
+  <Stack
+    screenOptions={{ headerShown: false }}
+    screenListeners={{ state: (event) => recordStackRoutes(event.data.state.routes) }}
+  >
+    <Stack.Protected guard={stage === 'main'}>
+      {renderScreens(MAIN_ROUTES)}
+      {renderScreens(MODAL_ROUTES, MODAL_OPTIONS)}
+    </Stack.Protected>
+    <Stack.Protected guard={stage === 'signedOut'}>{renderScreens(SIGNED_OUT_ROUTES)}</Stack.Protected>
+    <Stack.Protected guard={stage === 'onboarding'}>{renderScreens(['onboarding'])}</Stack.Protected>
+    <Stack.Protected guard={stage === 'locationPrompt'}>
+      {renderScreens(['location-permission'])}
+    </Stack.Protected>
+    <Stack.Protected guard={stage === 'onboarding' || stage === 'main'}>
+      {renderScreens(ACCOUNT_ROUTES)}
+    </Stack.Protected>
+  </Stack>
+);

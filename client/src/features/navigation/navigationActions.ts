@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+
+type StackRoute = { name: string; params?: { id?: unknown } };
+
+let stackRoutes: readonly StackRoute[] = [];
+
+/** RootStack reports each change, so that an action can return to a ride that is already open. */
+export const recordStackRoutes = (routes: readonly StackRoute[]): void => {
+  stackRoutes = routes;
+};
+
+const findRideRouteIndex = (rideId: string, screenName: string): number =>
+  stackRoutes.findIndex((route) => route.name === `ride/[id]/${screenName}` && route.params?.id === rideId);
+
+/** Returns false when the screen is not in the stack. */
+const returnToRideScreen = (rideId: string, screenName: string): boolean => {
+  const routeIndex = findRideRouteIndex(rideId, screenName);
+  if (routeIndex === -1) return false;
+  const coveringRouteCount = stackRoutes.length - 1 - routeIndex;
+  if (coveringRouteCount > 0) router.dismiss(coveringRouteCount);
+  return true;
+};
+
+export const isRideOpen = (rideId: string): boolean =>
+  ['index', 'chat', 'share'].some((screenName) => findRideRouteIndex(rideId, screenName) !== -1);
+
+export const goHome = (): void => {
+  if (stackRoutes.length > 1) router.dismissTo('/');
+  else router.navigate('/');
+};
+
+export const goBack = (): void => {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+};
+
+/** Back from the ride leads to Home, never to the screens that requested it. */
+export const openRide = (rideId: string): void => {
+  if (returnToRideScreen(rideId, 'index')) return;
+  goHome();
+  router.push(`/ride/${rideId}`);
+};
+
+export const openRideChat = (rideId: string): void => {
+  if (returnToRideScreen(rideId, 'chat')) return;
+  openRide(rideId);
+  router.push(`/ride/${rideId}/chat`);
+};
+
+export const openRideCompletion = (rideId: string): void => {
+  if (returnToRideScreen(rideId, 'complete')) return;
+  goHome();
+  router.push(`/ride/${rideId}/complete`);
+};
