@@ -22,4 +22,4 @@ export const MAIN_ROUTES = [
 export const MODAL_ROUTES = ['(modals)/address-search', '(modals)/pick-on-map'];
 
 /** Open during onboarding too. */
-export const ACCOUNT_ROUTES = ['settings/phone'];
+export const ACCOUNT_ROUTES = ['settings/phone', 'settings/phone-code'];

@@ -1,0 +1,1 @@
+export { PhoneScreen as default } from '../../src/features/auth/screens/PhoneScreen';

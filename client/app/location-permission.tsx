@@ -1,0 +1,1 @@
+export { LocationPermissionScreen as default } from '../src/features/auth/screens/LocationPermissionScreen';

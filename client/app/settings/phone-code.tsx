@@ -1,0 +1,1 @@
+export { ChangePhoneCodeScreen as default } from '../../src/features/auth/screens/ChangePhoneCodeScreen';
