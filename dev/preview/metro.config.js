@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@sameway/client/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
