@@ -1,0 +1,37 @@
+import { applyCompletion, getUnattendedEndTime, measureCompletion } from './completeRide';
+import { publishRideChange } from './publishRide';
+import type { RideDependencies } from './rideDependencies';
+import { endRide } from './rideUpdates';
+import { loadRideView } from './rideView';
+
+const MAX_RIDE_DURATION_MS = 6 * 3_600_000;
+
+const endOverdueRide = async (dependencies: RideDependencies, rideId: string): Promise<void> => {
+  const { database, time } = dependencies;
+  const now = time.getNow();
+  const ride = await database.rides.findById(rideId);
+  // The dispatch loop expires searches.
+  if (!ride || ride.endedAt || ride.status === 'searching') return;
+  const view = await loadRideView(dependencies, ride, ride.riderId);
+  const completion =
+    ride.startedAt && (await measureCompletion(dependencies, ride, getUnattendedEndTime(view, now)));
+
+  const current = await database.runTransaction(async (repositories) => {
+    const lockedRide = await repositories.rides.tryLockById(rideId);
+    if (lockedRide?.version !== ride.version) return null;
+    return completion
+      ? applyCompletion(repositories, lockedRide, { completion, now })
+      : endRide(repositories, lockedRide, {
+          changes: { status: 'cancelled', cancelledBy: 'system', endedAt: now },
+          now,
+        });
+  });
+  if (current) await publishRideChange(dependencies, { previous: ride, current }, null);
+};
+
+export const endOverdueRides = async (dependencies: RideDependencies): Promise<void> => {
+  const cutoff = new Date(dependencies.time.getNow().getTime() - MAX_RIDE_DURATION_MS);
+  for (const rideId of await dependencies.database.rides.listActiveIdsRequestedBefore(cutoff)) {
+    await endOverdueRide(dependencies, rideId);
+  }
+};
