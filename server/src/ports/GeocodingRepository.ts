@@ -21,12 +21,12 @@ export type GeocodingAddress = Omit<GeocodingResult, 'category'> & {
 export type GeocodingData = {
   features: (GeocodingFeature & { terms: string[] })[];
   addresses: GeocodingAddress[];
-  /** The distinct terms of all features. */
+  /** The distinct name terms of all features. */
   vocabulary: string[];
 };
 
-/** Satisfied by a feature that has one of `terms`, or a term that starts with `prefix`. */
-export type TermCondition = { terms: string[]; prefix?: string };
+/** Satisfied by a feature that has one of `terms`, or a term that starts with one of `prefixes`. */
+export type TermCondition = { terms: string[]; prefixes: string[] };
 
 export type FeatureQuery = {
   /** A feature matches a filter when it satisfies all of the filter's conditions. */

@@ -5,8 +5,8 @@ import type { MemoryStore } from './memoryStore';
 
 const EMPTY_GEOCODING_DATA: GeocodingData = { features: [], addresses: [], vocabulary: [] };
 
-const satisfiesCondition = (featureTerms: string[], { terms, prefix }: TermCondition): boolean =>
-  featureTerms.some((term) => terms.includes(term) || (prefix !== undefined && term.startsWith(prefix)));
+const satisfiesCondition = (featureTerms: string[], { terms, prefixes }: TermCondition): boolean =>
+  featureTerms.some((term) => terms.includes(term) || prefixes.some((prefix) => term.startsWith(prefix)));
 
 /** Inserts or replaces a city. Without `geocodingData`, the data of its version stays as it is. */
 export const saveMemoryCity = (store: MemoryStore, city: CityRecord, geocodingData?: GeocodingData): void => {

@@ -5,7 +5,10 @@ const quoteLexeme = (term: string): string => `'${term.replace(/['\\]/g, '\\$&')
 
 const toTsquery = (conditions: TermCondition[]): string =>
   conditions
-    .map(({ terms, prefix }) => [...terms.map(quoteLexeme), ...(prefix ? [`${quoteLexeme(prefix)}:*`] : [])])
+    .map(({ terms, prefixes }) => [
+      ...terms.map(quoteLexeme),
+      ...prefixes.map((prefix) => `${quoteLexeme(prefix)}:*`),
+    ])
     .map((alternatives) => `(${alternatives.join(' | ')})`)
     .join(' & ');
 

@@ -1,0 +1,4 @@
+import { resolve } from 'node:path';
+
+export const getTileDirectory = (cityDataDirectory: string, dataVersion: string): string =>
+  resolve(cityDataDirectory, dataVersion);
