@@ -12,7 +12,7 @@ export type TemporaryDatabase = { url: string; drop: () => Promise<void> };
 
 const getUrlOf = (databaseName: string): string => replaceDatabaseName(getDatabaseUrl(), databaseName);
 
-const runAsAdministrator = async (operation: (client: Client) => Promise<unknown>): Promise<void> => {
+export const runAsAdministrator = async (operation: (client: Client) => Promise<unknown>): Promise<void> => {
   const client = new pg.Client(getUrlOf('postgres'));
   await client.connect().catch((cause: unknown) => {
     throw new Error(
@@ -53,13 +53,31 @@ const prepareTemplate = async (client: Client): Promise<string> => {
   return templateName;
 };
 
+type TemporaryDatabaseOptions = {
+  isMigrated?: boolean;
+  /** Copies this database, which must be on the same server and have no open connection. */
+  sourceUrl?: string;
+};
+
+const getSourceName = async (
+  client: Client,
+  { isMigrated = true, sourceUrl }: TemporaryDatabaseOptions,
+): Promise<string> => {
+  if (sourceUrl !== undefined) return decodeURIComponent(new URL(sourceUrl).pathname.slice(1));
+  if (!isMigrated) return 'template0';
+  // Held until the connection closes, so that no other test process replaces the template during the copy.
+  await client.query('SELECT pg_advisory_lock($1)', [TEMPLATE_LOCK_ID]);
+  return prepareTemplate(client);
+};
+
 /** Creates a database on the server that `DATABASE_URL` names. */
-export const createTemporaryDatabase = async ({ isMigrated = true } = {}): Promise<TemporaryDatabase> => {
+export const createTemporaryDatabase = async (
+  options: TemporaryDatabaseOptions = {},
+): Promise<TemporaryDatabase> => {
   const name = `sameway_test_${randomBytes(6).toString('hex')}`;
   await runAsAdministrator(async (client) => {
-    await client.query('SELECT pg_advisory_lock($1)', [TEMPLATE_LOCK_ID]);
-    const templateName = isMigrated ? await prepareTemplate(client) : 'template1';
-    await client.query(`CREATE DATABASE ${name} TEMPLATE ${templateName}`);
+    const sourceName = await getSourceName(client, options);
+    await client.query(`CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(sourceName)}`);
     await client.query(`ALTER DATABASE ${name} SET synchronous_commit = off`);
   });
 

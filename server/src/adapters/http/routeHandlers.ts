@@ -1,8 +1,8 @@
 import type { ParsedRouteRequest, ROUTES, RouteName, RouteResponse } from '@sameway/contracts';
 
 type Caller<Name extends RouteName> = (typeof ROUTES)[Name] extends { isPublic: true }
-  ? { ipAddress: string }
-  : { ipAddress: string; userId: string; sessionId: string };
+  ? unknown
+  : { userId: string };
 
 /** A handler receives a validated request. It refuses by throwing `ApiError`. */
 export type RouteHandlers<Names extends RouteName = RouteName> = {

@@ -1,0 +1,17 @@
+import type { Database, Repositories } from '@sameway/server/ports/Database';
+import { createMemoryAccountRepositories } from './accounts/createMemoryAccountRepositories';
+import { createMemoryCityRepository } from './memoryCityRepository';
+import { createMemoryStore, type MemoryStore } from './memoryStore';
+import { createMemoryRideRepositories } from './rides/createMemoryRideRepositories';
+
+export const createMemoryDatabase = (store: MemoryStore = createMemoryStore()): Database => {
+  const repositories: Repositories = {
+    ...createMemoryAccountRepositories(store),
+    ...createMemoryRideRepositories(store),
+    cities: createMemoryCityRepository(store),
+  };
+  return {
+    ...repositories,
+    runTransaction: (operation) => store.runTransaction(() => operation(repositories)),
+  };
+};

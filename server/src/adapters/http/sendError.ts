@@ -1,0 +1,20 @@
+import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@sameway/contracts';
+import type { Response } from 'express';
+import type { Logger } from '../../ports/Logger';
+import { toErrorBody } from '../protocol/toErrorBody';
+
+/** Express and its body parsers report an unreadable request as an error with a 4xx `status`. */
+const convertExpressError = (error: unknown): unknown => {
+  if (!(error instanceof Error && 'status' in error && Number(error.status) < 500)) return error;
+  if ('limit' in error)
+    return new ApiError('payload_too_large', `The body exceeds ${Number(error.limit)} bytes`);
+  return new ApiError('invalid_request', `The request is malformed: ${error.message}`);
+};
+
+export const sendError = (response: Response, error: unknown, operation: string, logger: Logger): void => {
+  const body = toErrorBody(convertExpressError(error), operation, logger);
+  const status = HTTP_STATUS_BY_ERROR_CODE[body.code];
+  if (body.code === 'unauthenticated') response.setHeader('WWW-Authenticate', 'Bearer');
+  if (status === 429 || status === 503) response.setHeader('Retry-After', body.retryAfterSeconds ?? 1);
+  response.status(status).json({ error: body });
+};

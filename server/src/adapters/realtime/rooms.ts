@@ -1,0 +1,2 @@
+export const getUserRoom = (userId: string): string => `user:${userId}`;
+export const getShareRoom = (shareToken: string): string => `share:${shareToken}`;

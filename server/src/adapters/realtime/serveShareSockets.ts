@@ -1,0 +1,50 @@
+import { SHARE_NAMESPACE, shareTokenSchema, type SharedTrip } from '@sameway/contracts';
+import proxyAddress from 'proxy-addr';
+import type { Socket } from 'socket.io';
+import type { Logger } from '../../ports/Logger';
+import { toErrorBody } from '../protocol/toErrorBody';
+import { getAddressKey, type RateLimiter } from '../rateLimit/createRateLimiter';
+import type { SocketServer } from './createSocketServer';
+import { getShareRoom } from './rooms';
+
+type ShareSocketDependencies = {
+  getSharedTrip: (token: string) => Promise<SharedTrip>;
+  rateLimiter: RateLimiter;
+  trustedProxies: string[];
+  logger: Logger;
+};
+
+/** Serves the read-only room of a share token. No client event has a handler. */
+export const serveShareSockets = (
+  io: SocketServer,
+  { getSharedTrip, rateLimiter, trustedProxies, logger }: ShareSocketDependencies,
+): void => {
+  const isTrustedProxy = proxyAddress.compile(trustedProxies);
+
+  const joinSharedTrip = async (socket: Socket): Promise<SharedTrip> => {
+    await rateLimiter.consume(
+      'publicRequestsPerAddress',
+      getAddressKey(proxyAddress(socket.request, isTrustedProxy)),
+    );
+    const token = shareTokenSchema.safeParse(socket.handshake.auth.token);
+    if (!token.success) return { status: 'ended' };
+    // Joining first leaves no gap: an earlier revocation shows in the trip, and a later one reaches the room.
+    await socket.join(getShareRoom(token.data));
+    return getSharedTrip(token.data);
+  };
+
+  io.of(SHARE_NAMESPACE).on('connection', async (socket) => {
+    // A client can emit 'error', which ends the process if nothing listens for it.
+    socket.on('error', () => undefined);
+    try {
+      const trip = await joinSharedTrip(socket);
+      if (socket.disconnected) return;
+      socket.emit('share:trip', trip);
+      if (trip.status === 'ended') socket.disconnect();
+    } catch (error) {
+      toErrorBody(error, 'share handshake', logger);
+      // Unlike `disconnect`, a closed transport makes the page reconnect by itself.
+      socket.conn.close();
+    }
+  });
+};
