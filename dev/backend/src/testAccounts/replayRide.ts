@@ -1,0 +1,94 @@
+import {
+  decodePolyline,
+  FREE_CANCELLATION_MS,
+  SEARCH_TIMEOUT_MS,
+  type Coordinates,
+  type PositionFix,
+  type Ride,
+} from '@sameway/contracts';
+import { locateAlongRoute } from '../simulation/routeMotion';
+import type { Session } from '../simulation/session';
+import type { Account } from '../simulation/simulatedAccounts';
+import { requestTrip, type Trip } from '../simulation/trips';
+import type { PastRide } from './pastRides';
+
+const APPROACH_MS = 200_000;
+const BOARDING_MS = 50_000;
+const FIX_INTERVAL_MS = 5_000;
+
+export type ReplayDependencies = {
+  getSession: (account: Account) => Promise<Session>;
+  /** Moves the server's clock, then runs its background tasks. */
+  advanceTime: (durationMs: number) => Promise<void>;
+};
+
+const reportPosition = async (
+  dependencies: ReplayDependencies,
+  driver: Session,
+  { lat, lng }: Coordinates,
+): Promise<void> => {
+  await driver.call('uploadPositions', { body: { positions: [{ lat, lng }] } });
+  await dependencies.advanceTime(0);
+};
+
+/** The fixes of a car that has just finished driving the quoted route in `durationMs`. */
+const createTrace = (ride: Ride, durationMs: number): PositionFix[] => {
+  const points = decodePolyline(ride.route);
+  const intervalCount = Math.ceil(durationMs / FIX_INTERVAL_MS);
+  return Array.from({ length: intervalCount + 1 }, (_value, index) => {
+    const fraction = index / intervalCount;
+    const { lat, lng, heading } = locateAlongRoute(points, fraction * ride.distanceKm);
+    return { lat, lng, heading, accuracyMeters: 5, ageMs: (1 - fraction) * durationMs };
+  });
+};
+
+const acceptPendingOffer = async (driver: Session): Promise<void> => {
+  const { pendingOffer } = await driver.call('getUserState', {});
+  if (!pendingOffer) throw new Error(`driver ${driver.user.id} received no offer`);
+  await driver.emit('offer:respond', { offerId: pendingOffer.id, response: 'accepted' });
+};
+
+const driveRide = async (dependencies: ReplayDependencies, driver: Session, ride: Ride): Promise<void> => {
+  const params = { id: ride.id };
+  await dependencies.advanceTime(APPROACH_MS);
+  await driver.call('arriveAtPickup', { params, body: {} });
+  await dependencies.advanceTime(BOARDING_MS);
+  await driver.call('startRide', { params, body: {} });
+  const durationMs = Math.round(ride.durationMin * 60_000);
+  await dependencies.advanceTime(durationMs);
+  await driver.call('completeRide', { params, body: { positions: createTrace(ride, durationMs) } });
+  await driver.call('confirmPayment', { params, body: { isPaymentReceived: true } });
+};
+
+/** Takes `pastRide` from request to outcome through the API, starting at the server's current time. */
+export const replayRide = async (
+  dependencies: ReplayDependencies,
+  pastRide: PastRide,
+  trip: Trip,
+): Promise<void> => {
+  const rider = await dependencies.getSession(pastRide.rider);
+  const request = { ...trip, paymentType: pastRide.paymentType };
+  if (pastRide.outcome === 'expired') {
+    await requestTrip(rider, { ...request, class: pastRide.class });
+    await dependencies.advanceTime(SEARCH_TIMEOUT_MS);
+    return;
+  }
+
+  const driver = await dependencies.getSession(pastRide.driver);
+  await driver.call('setAvailability', { body: { online: true } });
+  await reportPosition(dependencies, driver, trip.pickup);
+  const ride = await requestTrip(rider, { ...request, class: driver.user.vehicle?.class ?? 'economy' });
+  await dependencies.advanceTime(0);
+  await acceptPendingOffer(driver);
+
+  const params = { id: ride.id };
+  if (pastRide.outcome === 'cancelled') {
+    await dependencies.advanceTime(FREE_CANCELLATION_MS + BOARDING_MS);
+    await rider.call('cancelRide', { params, body: { acceptedFee: ride.lateCancellationFee } });
+  } else {
+    await driveRide(dependencies, driver, ride);
+    await driver.call('rateRide', { params, body: { stars: pastRide.driverStars } });
+    if (pastRide.riderRating) await rider.call('rateRide', { params, body: pastRide.riderRating });
+  }
+  await driver.call('setAvailability', { body: { online: false } });
+};
