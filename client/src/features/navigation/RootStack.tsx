@@ -1,6 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
-import { recordStackRoutes } from './navigationActions';
+import { recordStackState } from './navigationActions';
 import { ACCOUNT_ROUTES, MAIN_ROUTES, MODAL_ROUTES, SIGNED_OUT_ROUTES } from './routeNames';
 import type { AppStage } from './useAppStage';
 
@@ -16,7 +16,7 @@ const renderScreens = (names: string[], options?: NativeStackNavigationOptions):
 export const RootStack = ({ stage }: { stage: AppStage }): ReactElement => (
   <Stack
     screenOptions={{ headerShown: false }}
-    screenListeners={{ state: (event) => recordStackRoutes(event.data.state.routes) }}
+    screenListeners={{ state: (event) => recordStackState(event.data.state) }}
   >
     <Stack.Protected guard={stage === 'main'}>
       {renderScreens(MAIN_ROUTES)}

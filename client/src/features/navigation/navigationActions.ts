@@ -1,22 +1,26 @@
 import { router } from 'expo-router';
 
-type StackRoute = { name: string; params?: { id?: unknown } };
+type StackState = {
+  /** The routes that the guards allow. The first is the start screen. */
+  routeNames: readonly string[];
+  routes: readonly { name: string; params?: { id?: unknown } }[];
+};
 
-let stackRoutes: readonly StackRoute[] = [];
+let stack: StackState = { routeNames: [], routes: [] };
 
 /** RootStack reports each change, so that an action can return to a ride that is already open. */
-export const recordStackRoutes = (routes: readonly StackRoute[]): void => {
-  stackRoutes = routes;
+export const recordStackState = (state: StackState): void => {
+  stack = state;
 };
 
 const findRideRouteIndex = (rideId: string, screenName: string): number =>
-  stackRoutes.findIndex((route) => route.name === `ride/[id]/${screenName}` && route.params?.id === rideId);
+  stack.routes.findIndex((route) => route.name === `ride/[id]/${screenName}` && route.params?.id === rideId);
 
 /** Returns false when the screen is not in the stack. */
 const returnToRideScreen = (rideId: string, screenName: string): boolean => {
   const routeIndex = findRideRouteIndex(rideId, screenName);
   if (routeIndex === -1) return false;
-  const coveringRouteCount = stackRoutes.length - 1 - routeIndex;
+  const coveringRouteCount = stack.routes.length - 1 - routeIndex;
   if (coveringRouteCount > 0) router.dismiss(coveringRouteCount);
   return true;
 };
@@ -25,13 +29,14 @@ export const isRideOpen = (rideId: string): boolean =>
   ['index', 'chat', 'share'].some((screenName) => findRideRouteIndex(rideId, screenName) !== -1);
 
 export const goHome = (): void => {
-  if (stackRoutes.length > 1) router.dismissTo('/');
+  if (stack.routes.length > 1) router.dismissTo('/');
   else router.navigate('/');
 };
 
+/** Without history, as after a deep link, opens the start screen. */
 export const goBack = (): void => {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(`/${stack.routeNames[0] ?? ''}`);
 };
 
 /** Back from the ride leads to Home, never to the screens that requested it. */

@@ -42,7 +42,9 @@ afterEach(() => {
 
 const PathReporter = ({ onChange }: { onChange: (pathname: string) => void }): null => {
   const pathname = usePathname();
-  useEffect(() => onChange(pathname), [onChange, pathname]);
+  useEffect(() => {
+    onChange(pathname);
+  }, [onChange, pathname]);
   return null;
 };
 
@@ -62,6 +64,9 @@ export const renderApp = async (options: RenderAppOptions = {}): Promise<Rendere
     server.transport,
   );
   runningRuntimes.push(runtime);
+  // A finished mutation otherwise leaves a garbage-collection timer that keeps Jest running.
+  const { queries, mutations } = runtime.queryClient.getDefaultOptions();
+  runtime.queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
   let currentPath = '';
 
   render(
