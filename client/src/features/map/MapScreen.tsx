@@ -50,7 +50,7 @@ export const MapScreen = ({
     bottomInset: isAboveTabBar ? (footer ? MIN_BOTTOM_INSET : 0) : Math.max(insets.bottom, MIN_BOTTOM_INSET),
     onHeightChange: setPanelHeight,
   };
-  const paddingTop = Math.min(topHeight, screenHeight - maxPanelHeight - MIN_VIEWPORT_HEIGHT);
+  const paddingTop = Math.max(0, screenHeight - maxPanelHeight - MIN_VIEWPORT_HEIGHT);
 
   return (
     <View

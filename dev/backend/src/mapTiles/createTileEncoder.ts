@@ -5,6 +5,7 @@ import type { MapData } from './extractMapData';
 
 export const MAX_TILE_ZOOM = 14;
 
+const TILE_EXTENT = 4096;
 const MIN_ZOOM_BY_LAYER: Partial<Record<MapLayerName, number>> = { buildings: 13 };
 
 export type TileAddress = { z: number; x: number; y: number };
@@ -16,7 +17,7 @@ export const createTileEncoder = ({ layers }: MapData): ((address: TileAddress) 
     minZoom: MIN_ZOOM_BY_LAYER[name as MapLayerName] ?? 0,
     index: new GeoJSONVT(
       { type: 'FeatureCollection', features },
-      { maxZoom: MAX_TILE_ZOOM, indexMaxZoom: 0 },
+      { maxZoom: MAX_TILE_ZOOM, indexMaxZoom: 0, extent: TILE_EXTENT },
     ),
   }));
 
@@ -25,6 +26,6 @@ export const createTileEncoder = ({ layers }: MapData): ((address: TileAddress) 
       const tile = z >= minZoom ? index.getTile(z, x, y) : null;
       return tile ? [[name, tile] as const] : [];
     });
-    return Buffer.from(fromGeojsonVt(Object.fromEntries(tileEntries), { version: 2 }));
+    return Buffer.from(fromGeojsonVt(Object.fromEntries(tileEntries), { version: 2, extent: TILE_EXTENT }));
   };
 };
