@@ -39,10 +39,11 @@ export const DEMO_CITY = {
   timeZone: 'Europe/Amsterdam',
   emergencyNumber: '112',
   durationFactor: 1.5,
+  // perMin is low so that a ride driven at demo speed still ends within its quoted range.
   fareRates: {
-    economy: { base: 3, perKm: 1.5, perMin: 0.2, minimum: 5 },
-    comfort: { base: 4, perKm: 2.1, perMin: 0.25, minimum: 7 },
-    xl: { base: 5.5, perKm: 2.6, perMin: 0.3, minimum: 9 },
+    economy: { base: 4, perKm: 2, perMin: 0.1, minimum: 5 },
+    comfort: { base: 5.5, perKm: 2.8, perMin: 0.15, minimum: 7 },
+    xl: { base: 7, perKm: 3.5, perMin: 0.2, minimum: 9 },
   } satisfies Record<VehicleClass, FareRates>,
   polygon: {
     type: 'Polygon',

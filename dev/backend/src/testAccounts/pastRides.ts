@@ -114,8 +114,10 @@ const TEST_DRIVER_RIDES: PastRide[] = [
   { ...OTHER_RIDE, requestedAt: { minutesAgo: 25 }, pickup: 'centralStation', dropoff: 'alderGreen' },
 ];
 
-/** One ride each, so that no simulated driver shows as "New". */
-const SIMULATED_DRIVER_RIDES: PastRide[] = SIMULATED_DRIVERS.map((driver, index) => ({
+/** One ride each, so that the drivers who cruise around the default position have a rating. */
+const SIMULATED_DRIVER_RIDES: PastRide[] = SIMULATED_DRIVERS.filter(
+  ({ cruisingArea }) => cruisingArea.distanceKm === 0,
+).map((driver, index) => ({
   ...OTHER_RIDE,
   driver,
   requestedAt: createPastTime(13, 8 + index, 0),

@@ -1,8 +1,8 @@
 import {
   decodePolyline,
   FREE_CANCELLATION_MS,
+  POSITION_MAX_AGE_MS,
   SEARCH_TIMEOUT_MS,
-  type Coordinates,
   type PositionFix,
   type Ride,
 } from '@sameway/contracts';
@@ -14,21 +14,13 @@ import type { PastRide } from './pastRides';
 
 const APPROACH_MS = 200_000;
 const BOARDING_MS = 50_000;
+const DISPATCH_PASS_MS = 1_000;
 const FIX_INTERVAL_MS = 5_000;
 
-export type ReplayDependencies = {
+type ReplayDependencies = {
   getSession: (account: Account) => Promise<Session>;
-  /** Moves the server's clock, then runs its background tasks. */
-  advanceTime: (durationMs: number) => Promise<void>;
-};
-
-const reportPosition = async (
-  dependencies: ReplayDependencies,
-  driver: Session,
-  { lat, lng }: Coordinates,
-): Promise<void> => {
-  await driver.call('uploadPositions', { body: { positions: [{ lat, lng }] } });
-  await dependencies.advanceTime(0);
+  advanceTime: (durationMs: number) => void;
+  runBackgroundTasks: () => Promise<void>;
 };
 
 /** The fixes of a car that has just finished driving the quoted route in `durationMs`. */
@@ -42,20 +34,28 @@ const createTrace = (ride: Ride, durationMs: number): PositionFix[] => {
   });
 };
 
-const acceptPendingOffer = async (driver: Session): Promise<void> => {
-  const { pendingOffer } = await driver.call('getUserState', {});
-  if (!pendingOffer) throw new Error(`driver ${driver.user.id} received no offer`);
-  await driver.emit('offer:respond', { offerId: pendingOffer.id, response: 'accepted' });
+/** The server's own dispatch loop may hold the ride during a pass, so the offer can take several. */
+const acceptOffer = async (dependencies: ReplayDependencies, driver: Session): Promise<void> => {
+  for (let elapsedMs = 0; elapsedMs < POSITION_MAX_AGE_MS; elapsedMs += DISPATCH_PASS_MS) {
+    const { pendingOffer } = await driver.call('getUserState', {});
+    if (pendingOffer) {
+      await driver.emit('offer:respond', { offerId: pendingOffer.id, response: 'accepted' });
+      return;
+    }
+    dependencies.advanceTime(DISPATCH_PASS_MS);
+    await dependencies.runBackgroundTasks();
+  }
+  throw new Error(`driver ${driver.user.id} received no offer within ${POSITION_MAX_AGE_MS} ms`);
 };
 
 const driveRide = async (dependencies: ReplayDependencies, driver: Session, ride: Ride): Promise<void> => {
   const params = { id: ride.id };
-  await dependencies.advanceTime(APPROACH_MS);
+  dependencies.advanceTime(APPROACH_MS);
   await driver.call('arriveAtPickup', { params, body: {} });
-  await dependencies.advanceTime(BOARDING_MS);
+  dependencies.advanceTime(BOARDING_MS);
   await driver.call('startRide', { params, body: {} });
   const durationMs = Math.round(ride.durationMin * 60_000);
-  await dependencies.advanceTime(durationMs);
+  dependencies.advanceTime(durationMs);
   await driver.call('completeRide', { params, body: { positions: createTrace(ride, durationMs) } });
   await driver.call('confirmPayment', { params, body: { isPaymentReceived: true } });
 };
@@ -70,20 +70,21 @@ export const replayRide = async (
   const request = { ...trip, paymentType: pastRide.paymentType };
   if (pastRide.outcome === 'expired') {
     await requestTrip(rider, { ...request, class: pastRide.class });
-    await dependencies.advanceTime(SEARCH_TIMEOUT_MS);
+    dependencies.advanceTime(SEARCH_TIMEOUT_MS);
+    await dependencies.runBackgroundTasks();
     return;
   }
 
   const driver = await dependencies.getSession(pastRide.driver);
   await driver.call('setAvailability', { body: { online: true } });
-  await reportPosition(dependencies, driver, trip.pickup);
+  await driver.call('uploadPositions', { body: { positions: [trip.pickup] } });
+  await dependencies.runBackgroundTasks();
   const ride = await requestTrip(rider, { ...request, class: driver.user.vehicle?.class ?? 'economy' });
-  await dependencies.advanceTime(0);
-  await acceptPendingOffer(driver);
+  await acceptOffer(dependencies, driver);
 
   const params = { id: ride.id };
   if (pastRide.outcome === 'cancelled') {
-    await dependencies.advanceTime(FREE_CANCELLATION_MS + BOARDING_MS);
+    dependencies.advanceTime(FREE_CANCELLATION_MS + BOARDING_MS);
     await rider.call('cancelRide', { params, body: { acceptedFee: ride.lateCancellationFee } });
   } else {
     await driveRide(dependencies, driver, ride);

@@ -59,6 +59,9 @@ const seedRiderProfile = async ({ center, getSession, getAddress }: SeedContext)
 
 const seedPastRides = async (context: SeedContext): Promise<void> => {
   const { time, timeZone, getSession, getAddress } = context;
+  await Promise.all(
+    PAST_RIDES.flatMap((pastRide) => (pastRide.outcome === 'expired' ? [] : getSession(pastRide.driver))),
+  );
   const now = time.getNow();
   const schedule = PAST_RIDES.map((pastRide) => ({
     pastRide,
@@ -66,20 +69,19 @@ const seedPastRides = async (context: SeedContext): Promise<void> => {
   })).toSorted((first, second) => first.offsetMs - second.offsetMs);
 
   let clockOffsetMs = 0;
-  const advanceTime = async (durationMs: number): Promise<void> => {
+  const advanceTime = (durationMs: number): void => {
     clockOffsetMs += durationMs;
     time.advance(durationMs);
-    await context.runBackgroundTasks();
   };
 
   try {
     for (const { pastRide, offsetMs } of schedule) {
       const trip = { pickup: await getAddress(pastRide.pickup), dropoff: await getAddress(pastRide.dropoff) };
-      await advanceTime(offsetMs - clockOffsetMs);
-      await replayRide({ getSession, advanceTime }, pastRide, trip);
+      advanceTime(offsetMs - clockOffsetMs);
+      await replayRide({ ...context, advanceTime }, pastRide, trip);
     }
   } finally {
-    await advanceTime(-clockOffsetMs);
+    advanceTime(-clockOffsetMs);
   }
 };
 

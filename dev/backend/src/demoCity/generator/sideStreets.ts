@@ -1,4 +1,4 @@
-import { getBoundsPathsD, isPositiveD } from 'clipper2-ts';
+import { getBoundsD, isPositiveD, simplifyPathsD } from 'clipper2-ts';
 import { minBy, sortBy } from 'es-toolkit';
 import seedrandom from 'seedrandom';
 import { LAYOUT, type District } from '../plan/layout';
@@ -27,45 +27,49 @@ type PatternLine = Omit<Street, 'name'>;
 const WARP_WAVELENGTH_METERS = 900;
 const RADIAL_WARP_WAVELENGTH_METERS = 330;
 const PATTERN_STEP_METERS = 35;
+const RADIAL_RING_COUNT = 10;
+const RADIAL_DISTRICT_RADIUS_METERS = 600;
+const MAX_ONE_WAY_WARP_METERS = 8;
 const COLLECTOR_INTERVAL = 6;
 const MIN_STREET_LENGTH_METERS = 50;
 
-const createGridLines = (district: District, extentMeters: number): PatternLine[] =>
+const createGridLines = (district: District, area: Path[]): PatternLine[] =>
   [
     { spacing: district.blockWidth, angle: district.angle },
     { spacing: district.blockDepth, angle: district.angle + 90 },
   ].flatMap(({ spacing, angle }, axisIndex) => {
-    const sideCount = Math.ceil(extentMeters / spacing);
-    return createRange(2 * sideCount).map((index): PatternLine => {
-      const lineNumber = index - sideCount;
+    const bounds = getBoundsD(area.flat().map((point) => rotatePoint(point, -angle)));
+    const lineEnds = [bounds.top - district.warp, bounds.bottom + district.warp];
+    const firstLineNumber = Math.floor(bounds.left / spacing);
+    return createRange(Math.ceil(bounds.right / spacing) - firstLineNumber + 1).map((index): PatternLine => {
+      const lineNumber = firstLineNumber + index;
       const isCollector = lineNumber % COLLECTOR_INTERVAL === 0;
-      // Neighbouring lines run in opposite directions, so one-way streets alternate.
-      const direction = lineNumber % 2 === 0 ? 1 : -1;
-      const ends = [-direction, direction].map((sign) =>
-        rotatePoint({ x: lineNumber * spacing, y: sign * extentMeters }, angle),
-      );
+      const ends = lineEnds.map((y) => rotatePoint({ x: lineNumber * spacing, y }, angle));
       return {
         highway: isCollector && district.pattern === 'grid' ? 'tertiary' : 'residential',
-        isOneWay: !isCollector && axisIndex === 0 && district.warp < 10,
-        points: sampleLine(ends, PATTERN_STEP_METERS),
+        isOneWay: !isCollector && axisIndex === 0 && district.warp <= MAX_ONE_WAY_WARP_METERS,
+        // Neighbouring lines run in opposite directions, so one-way streets alternate.
+        points: sampleLine(lineNumber % 2 === 0 ? ends : ends.toReversed(), PATTERN_STEP_METERS),
       };
     });
   });
 
-const createRadialLines = (district: District, extentMeters: number): PatternLine[] => {
+const createRadialLines = (district: District): PatternLine[] => {
   const placePoint = (radius: number, degrees: number): Point => {
     const offset = rotatePoint({ x: radius, y: 0 }, degrees);
     return { x: district.x + offset.x, y: district.y + offset.y };
   };
-  const ringCount = 10;
-  const rings = createRange(ringCount).map((index) =>
+  const rings = createRange(RADIAL_RING_COUNT).map((index) =>
     closeRing(createRange(72).map((step) => placePoint((index + 1) * district.blockDepth, step * 5))),
   );
   // Every fourth spoke starts at the first ring; the others start where the gap has widened.
   const spokes = createRange(40).map((index) => {
     const startRadius = getItem([1, 6, 3, 6], index % 4) * district.blockDepth - 12;
     return sampleLine(
-      [placePoint(startRadius, index * 9), placePoint(extentMeters, index * 9)],
+      [
+        placePoint(startRadius, index * 9),
+        placePoint((RADIAL_RING_COUNT + 1) * district.blockDepth, index * 9),
+      ],
       PATTERN_STEP_METERS,
     );
   });
@@ -88,14 +92,9 @@ const orientLike = (part: Path, line: Path): Path => {
 };
 
 const createDistrictLines = (district: District, area: Path[]): PatternLine[] => {
-  const { left, right, top, bottom } = getBoundsPathsD(area);
-  const extentMeters = Math.hypot(Math.max(-left, right), Math.max(-top, bottom));
-  const createLines = district.pattern === 'radial' ? createRadialLines : createGridLines;
-  const margin = 2 * PATTERN_STEP_METERS + district.warp;
-  const isNearArea = ({ x, y }: Point): boolean =>
-    x > left - margin && x < right + margin && y > top - margin && y < bottom + margin;
-  return createLines(district, extentMeters).flatMap((line) => {
-    const points = line.points.filter(isNearArea).map((point) => warpPoint(point, district));
+  const lines = district.pattern === 'radial' ? createRadialLines(district) : createGridLines(district, area);
+  return lines.flatMap((line) => {
+    const points = line.points.map((point) => warpPoint(point, district));
     return clipLine(simplifyLine(points), area)
       .filter((part) => measureLength(part) >= MIN_STREET_LENGTH_METERS)
       .map((part) => ({ ...line, points: orientLike(part, points) }));
@@ -123,11 +122,12 @@ export const createSideStreets = (land: Path[], mainRoads: Street[]): Street[] =
     mainRoads.map(({ points }) => points),
     1,
   );
-  const faces = subtractAreas(land, roadAreas).filter(isPositiveD);
+  const faces = simplifyPathsD(subtractAreas(land, roadAreas), 1.5).filter(isPositiveD);
   const faceDistricts = faces.map((face) => {
     const centroid = getCentroid(sampleLine(closeRing(face), PATTERN_STEP_METERS));
     const candidates = LAYOUT.districts.filter(
-      (district) => district.pattern !== 'radial' || measureDistance(district, centroid) < 600,
+      (district) =>
+        district.pattern !== 'radial' || measureDistance(district, centroid) < RADIAL_DISTRICT_RADIUS_METERS,
     );
     return minBy(candidates, (district) => measureDistance(district, centroid));
   });
@@ -135,7 +135,7 @@ export const createSideStreets = (land: Path[], mainRoads: Street[]): Street[] =
     // The margin joins a district's faces and lets its streets cross the main roads around it.
     const area = bufferRings(
       faces.filter((_face, index) => faceDistricts[index] === district),
-      4,
+      6,
     );
     return createDistrictLines(district, area);
   });

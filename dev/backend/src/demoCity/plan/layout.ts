@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import layoutJson from './layout.json';
+import layoutJson from './layout.json' with { type: 'json' };
 
 const pathSchema = z.array(z.tuple([z.number(), z.number()]).transform(([x, y]) => ({ x, y })));
 const pointSchema = z.object({ x: z.number(), y: z.number() });
