@@ -15,7 +15,7 @@ export const Logo = ({ size = 40, hasName = false }: LogoProps): ReactElement =>
         <G stroke={colors.onPrimary} strokeWidth={2.4} fill={colors.white}>
           <Path d="M34 14H21a5 5 0 0 0 0 10h6a5 5 0 0 1 0 10H14" fill="none" strokeWidth={4.5} />
           <Circle cx={14} cy={34} r={4.2} />
-          <Rect x={30} y={10} width={8} height={8} rx={2} />
+          <Rect transform="translate(30 10)" width={8} height={8} rx={2} />
         </G>
       </Svg>
       {hasName && <Text variant="heading">Sameway</Text>}

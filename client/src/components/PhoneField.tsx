@@ -2,7 +2,7 @@ import { normalizePhone } from '@sameway/contracts';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable } from 'react-native';
+import { Keyboard, Pressable } from 'react-native';
 import { getCountry } from './countries';
 import { CountryList } from './CountryList';
 import type { FormFieldProps } from './FormTextField';
@@ -62,6 +62,7 @@ export const PhoneField = <Values extends FieldValues, Output>({
             role="button"
             aria-label={`Country: ${country.name}, ${country.callingCode}`}
             onPress={() => {
+              Keyboard.dismiss();
               setIsPickerOpen(true);
             }}
             className="min-h-11 flex-row items-center gap-1.5 border-r border-border-strong pr-2.5 active:opacity-60"

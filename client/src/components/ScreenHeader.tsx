@@ -1,7 +1,7 @@
-import { useRouter } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { goBack } from '../features/navigation/navigationActions';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -12,22 +12,14 @@ type ScreenHeaderProps = {
   onBack?: () => void;
 };
 
-export const ScreenHeader = ({ title, children, onBack }: ScreenHeaderProps): ReactElement => {
-  const router = useRouter();
-  // A screen opened by a link or a notification has no history to go back to.
-  const navigateBack = (): void => {
-    if (router.canGoBack()) router.back();
-    else router.replace('/');
-  };
-  return (
-    <View className="min-h-14 flex-row items-center gap-1 pl-2 pr-5">
-      <IconButton icon={ArrowLeft} label="Back" onPress={onBack ?? navigateBack} />
-      {title !== undefined && (
-        <Text role="heading" variant="subheading" numberOfLines={1} className="flex-1">
-          {title}
-        </Text>
-      )}
-      {children}
-    </View>
-  );
-};
+export const ScreenHeader = ({ title, children, onBack }: ScreenHeaderProps): ReactElement => (
+  <View className="min-h-14 flex-row items-center gap-1 pl-2 pr-5">
+    <IconButton icon={ArrowLeft} label="Back" onPress={onBack ?? goBack} />
+    {title !== undefined && (
+      <Text role="heading" variant="subheading" numberOfLines={1} className="flex-1">
+        {title}
+      </Text>
+    )}
+    {children}
+  </View>
+);

@@ -13,7 +13,7 @@ export const TextInput = ({ className, ...inputProps }: TextInputProps): ReactEl
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.muted}
       selectionColor={colors.primary}
-      className={clsx('min-w-0 font-medium text-input text-foreground web:outline-none', className)}
+      className={clsx('min-w-0 font-medium text-input text-foreground', className)}
       {...inputProps}
     />
   );

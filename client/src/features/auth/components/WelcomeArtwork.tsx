@@ -16,10 +16,9 @@ export const WelcomeArtwork = (): ReactElement => {
         <Path d={ROUTE_PATH} fill="none" stroke={colors.route} strokeWidth={5} strokeLinejoin="round" />
         <Circle cx={256} cy={476} r={11} fill={colors.white} />
         <Circle cx={256} cy={476} r={6} fill="none" stroke={colors.pickup} strokeWidth={5} />
-        <Rect x={438} y={246} width={20} height={20} rx={6} fill={colors.background} />
+        <Rect transform="translate(438 246)" width={20} height={20} rx={6} fill={colors.background} />
         <Rect
-          x={442.5}
-          y={250.5}
+          transform="translate(442.5 250.5)"
           width={11}
           height={11}
           rx={2}

@@ -1,6 +1,7 @@
 import { Redirect, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { showToast } from '../../../components/toastStore';
+import { goBack } from '../../navigation/navigationActions';
 import { useChangePhone } from '../api/authMutations';
 import { CodeStep } from '../components/CodeStep';
 import { usePhoneParameter } from '../hooks/usePhoneParameter';
@@ -16,7 +17,7 @@ export const ChangePhoneCodeScreen = (): ReactElement => {
   const finishFlow = (): void => {
     showToast('Your number has been changed', { tone: 'success' });
     if (router.canDismiss()) router.dismiss(FLOW_SCREEN_COUNT);
-    else router.replace('/');
+    else goBack();
   };
 
   if (phone === null) return <Redirect href="/settings/phone" />;

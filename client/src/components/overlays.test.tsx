@@ -1,0 +1,121 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DialogHost } from './DialogHost';
+import { closeDialog, showDialog } from './dialogStore';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+import { showToast } from './toastStore';
+
+const DIALOG_OPTIONS = {
+  title: 'Cancel this ride?',
+  message: 'A fee applies.',
+  confirmLabel: 'Cancel ride',
+  cancelLabel: 'Keep ride',
+};
+
+const openDialog = () => {
+  const onAnswer = jest.fn();
+  act(() => void showDialog(DIALOG_OPTIONS).then(onAnswer));
+  return onAnswer;
+};
+
+const pressButton = async (name: string) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => Promise.resolve());
+};
+
+const renderSheet = ({ hasUnsavedText = false }) => {
+  const onClose = jest.fn();
+  render(
+    <>
+      <Sheet title="Note" isOpen hasUnsavedText={hasUnsavedText} onClose={onClose}>
+        <Text>Blue door</Text>
+      </Sheet>
+      <DialogHost />
+    </>,
+  );
+  return onClose;
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  closeDialog(false);
+});
+
+for (const [buttonName, expectedAnswer] of [
+  ['Cancel ride', true],
+  ['Keep ride', false],
+] as const) {
+  test(`resolves a dialog to ${expectedAnswer} after "${buttonName}"`, async () => {
+    render(<DialogHost />);
+    const onAnswer = openDialog();
+
+    await pressButton(buttonName);
+
+    expect(onAnswer).toHaveBeenCalledWith(expectedAnswer);
+  });
+}
+
+test('resolves a replaced dialog to false', async () => {
+  render(<DialogHost />);
+  const onFirstAnswer = openDialog();
+  openDialog();
+
+  await pressButton('Cancel ride');
+
+  expect(onFirstAnswer).toHaveBeenCalledWith(false);
+});
+
+test('closes a sheet without unsaved text at once', async () => {
+  const onClose = renderSheet({});
+
+  await pressButton('Close');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+for (const [buttonName, expectedCloseCount] of [
+  ['Discard', 1],
+  ['Keep editing', 0],
+] as const) {
+  test(`follows the answer "${buttonName}" when closing a sheet with unsaved text`, async () => {
+    const onClose = renderSheet({ hasUnsavedText: true });
+
+    await pressButton('Close');
+    await pressButton(buttonName);
+
+    expect(onClose).toHaveBeenCalledTimes(expectedCloseCount);
+  });
+}
+
+test('gives a replacement toast its full duration', () => {
+  render(<ToastHost />);
+  act(() => {
+    showToast('First');
+  });
+  act(() => {
+    jest.advanceTimersByTime(4000);
+  });
+
+  act(() => {
+    showToast('Second');
+  });
+  act(() => {
+    jest.advanceTimersByTime(4000);
+  });
+
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('hides a toast after its duration', () => {
+  render(<ToastHost />);
+  act(() => {
+    showToast('Saved');
+  });
+
+  act(() => {
+    jest.advanceTimersByTime(5000);
+  });
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
