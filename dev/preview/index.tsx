@@ -1,28 +1,27 @@
 import '@expo/metro-runtime';
+import type { Services } from '@sameway/client/src/ports/Services';
 import { Root } from '@sameway/client/src/Root';
 import { createAppRuntime } from '@sameway/client/src/runtime/createAppRuntime';
-import { createDevApi, MAP_PATH } from '@sameway/dev-app/src/devApi';
+import { createDevApi, MAP_PATH } from '@sameway/dev-backend/devServer/devApi';
 import { createFakePushService } from '@sameway/dev-app/src/device/createFakePushService';
 import { createSimulatedLocationService } from '@sameway/dev-app/src/device/createSimulatedLocationService';
+import { startRouteDriving } from '@sameway/dev-app/src/device/startRouteDriving';
+import { createSmsNoticeTransport } from '@sameway/dev-app/src/overlay/createSmsNoticeTransport';
 import { DevOverlay } from '@sameway/dev-app/src/overlay/DevOverlay';
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
+import { adaptBrowser } from './src/device/adaptBrowser';
 import { createBrowserDeviceService } from './src/device/createBrowserDeviceService';
 import { loadSimulatedDevice } from './src/device/loadSimulatedDevice';
 import { startWorkerTicker } from './src/device/startWorkerTicker';
 import { tabStorage, tabTokenStorage } from './src/device/tabStorage';
 import { createPreviewMapView } from './src/map/createPreviewMapView';
 
-// BottomSheetTextInput calls currentlyFocusedInput, which react-native-web has only under its older name.
-Object.assign(TextInput.State, {
-  currentlyFocusedInput: Reflect.get(TextInput.State, 'currentlyFocusedField'),
-});
+adaptBrowser();
 
 const apiUrl = window.location.origin;
-const devApi = createDevApi(apiUrl);
-const device = loadSimulatedDevice(devApi);
+const device = loadSimulatedDevice(createDevApi(apiUrl));
 
-const runtime = createAppRuntime({
+const services: Services = {
   apiUrl,
   tokenStorage: tabTokenStorage,
   storage: tabStorage,
@@ -30,10 +29,10 @@ const runtime = createAppRuntime({
   device: createBrowserDeviceService(device),
   createPushService: (realtime) => createFakePushService(device, realtime),
   MapView: createPreviewMapView({ mapUrl: `${apiUrl}${MAP_PATH}` }),
-});
+};
+const runtime = createAppRuntime(services, createSmsNoticeTransport(apiUrl));
+startRouteDriving(device, runtime.rides.getActiveRide, startWorkerTicker);
 
 registerRootComponent(() => (
-  <Root runtime={runtime}>
-    {device.store.getState().isDevOverlayVisible && <DevOverlay devApi={devApi} />}
-  </Root>
+  <Root runtime={runtime}>{device.store.getState().isDevOverlayVisible && <DevOverlay />}</Root>
 ));

@@ -1,4 +1,5 @@
 import type { DeviceFix, LocationService } from '@sameway/client/src/ports/LocationService';
+import { DEMO_FIX_ACCURACY_METERS } from '@sameway/dev-backend/simulation/routeMotion';
 import { AppState } from 'react-native';
 import type { DeviceState, SimulatedDevice } from './simulatedDevice';
 
@@ -8,21 +9,17 @@ const APPROXIMATE_ACCURACY_METERS = 2_000;
 /** Calls the listener about once a second, for as long as the app runs. */
 export type StartTicker = (listener: () => void) => void;
 
-const createFix = ({
-  position,
-  heading,
-  hasGpsSignal,
-  locationPermission,
-}: DeviceState): DeviceFix | null => {
+const getAccuracyMeters = ({ locationPermission, isAtDemoSpeed }: DeviceState): number => {
+  if (locationPermission === 'approximate') return APPROXIMATE_ACCURACY_METERS;
+  return isAtDemoSpeed ? DEMO_FIX_ACCURACY_METERS : PRECISE_ACCURACY_METERS;
+};
+
+const createFix = (state: DeviceState): DeviceFix | null => {
+  const { position, heading, hasGpsSignal, locationPermission } = state;
   const isGranted = locationPermission === 'precise' || locationPermission === 'approximate';
   if (!position || !hasGpsSignal || !isGranted) return null;
-  return {
-    lat: position.lat,
-    lng: position.lng,
-    heading,
-    accuracyMeters: locationPermission === 'precise' ? PRECISE_ACCURACY_METERS : APPROXIMATE_ACCURACY_METERS,
-    timestampMs: Date.now(),
-  };
+  const { lat, lng } = position;
+  return { lat, lng, heading, accuracyMeters: getAccuracyMeters(state), timestampMs: Date.now() };
 };
 
 export const createSimulatedLocationService = (

@@ -21,6 +21,7 @@ export type DeviceState = {
   hasGpsSignal: boolean;
   /** Whether the position follows the route while the user drives a ride. */
   isRouteDrivingEnabled: boolean;
+  isAtDemoSpeed: boolean;
   isDevOverlayVisible: boolean;
 };
 
@@ -58,6 +59,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   heading: null,
   hasGpsSignal: true,
   isRouteDrivingEnabled: true,
+  isAtDemoSpeed: false,
   isDevOverlayVisible: true,
 };
 

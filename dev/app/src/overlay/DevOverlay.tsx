@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import type { DevApi } from '../devApi';
 import { NoticeBanner } from './NoticeBanner';
 import { TestLogins } from './TestLogins';
-import { useSmsNotices } from './useSmsNotices';
 
 const MARGIN = 8;
 
@@ -21,15 +19,14 @@ const styles = StyleSheet.create({
   },
 });
 
-export const DevOverlay = ({ devApi }: { devApi: DevApi }): ReactElement => {
+export const DevOverlay = (): ReactElement => {
   const insets = useSafeAreaInsets();
   const isSignedOut = useStore(useRuntime().session.store, ({ status }) => status === 'signedOut');
-  useSmsNotices(devApi);
 
   return (
     <View style={[styles.overlay, { top: insets.top + MARGIN }]}>
       <NoticeBanner />
-      {isSignedOut && <TestLogins devApi={devApi} />}
+      {isSignedOut && <TestLogins />}
     </View>
   );
 };

@@ -1,4 +1,4 @@
-import type { DevApi } from '@sameway/dev-app/src/devApi';
+import type { DevApi } from '@sameway/dev-backend/devServer/devApi';
 import {
   createSimulatedDevice,
   DEVICE_STATE_STORAGE_KEY,
@@ -13,7 +13,7 @@ export const loadSimulatedDevice = (devApi: DevApi): SimulatedDevice => {
   const { store } = device;
   store.subscribe((state) => sessionStorage.setItem(DEVICE_STATE_STORAGE_KEY, JSON.stringify(state)));
   if (!store.getState().position) {
-    void devApi.getConfig().then(({ defaultPosition }) => store.setState({ position: defaultPosition }));
+    void devApi.getDefaultPosition().then((position) => store.setState({ position }));
   }
   // Tests and the browser's console control the device through this property.
   Object.assign(window, { simulatedDevice: device });

@@ -1,0 +1,5 @@
+import { openPostgresStorage } from '../devServer/devStorage';
+import { runDevCommand } from '../devServer/runDevCommand';
+import { startPreview } from '../devServer/startPreview';
+
+runDevCommand(async (registerCleanup) => startPreview(await openPostgresStorage(), registerCleanup));

@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../../..');
+export const CACHE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.cache');
+export const CITY_DATA_DIRECTORY = path.join(CACHE_DIRECTORY, 'city-data');

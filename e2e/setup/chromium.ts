@@ -1,0 +1,19 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const findChromium = (): string => {
+  const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : EXECUTABLE_NAMES;
+  const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (executablePath) return executablePath;
+  throw new Error(
+    `Found none of ${names.join(', ')}. Install Chromium, or set CHROMIUM_PATH to its executable.`,
+  );
+};
+
+export const LAUNCH_OPTIONS: LaunchOptions = {
+  executablePath: findChromium(),
+  // The map needs WebGL, which runs in software on a machine without a GPU.
+  args: ['--enable-unsafe-swiftshader'],
+};
