@@ -3,9 +3,7 @@ import { z } from 'zod';
 
 const MIN_AUTH_SECRET_LENGTH = 32;
 
-const describeIssue = (expectation: string): { error: (issue: { input: unknown }) => string } => ({
-  error: ({ input }) => `${input === undefined ? 'is not set; it ' : ''}must be ${expectation}`,
-});
+const describeIssue = (expectation: string): { error: string } => ({ error: `must be ${expectation}` });
 
 const isProxyList = (addresses: string[]): boolean => {
   try {
@@ -87,10 +85,13 @@ type Environment = Record<string, string | undefined>;
 
 /** An empty variable counts as unset. The error names every invalid variable, and no value: some are secrets. */
 const parseEnvironment = <Output>(schema: z.ZodType<Output>, environment: Environment): Output => {
-  const variables = Object.entries(environment).filter(([, value]) => value?.trim());
-  const result = schema.safeParse(Object.fromEntries(variables));
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')} ${issue.message}`);
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in variables ? `  ${name} ${message}` : `  ${name} is not set; it ${message}`;
+  });
   throw new Error(['Invalid configuration:', ...problems].join('\n'));
 };
 
