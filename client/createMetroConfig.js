@@ -6,7 +6,6 @@ const { withNativeWind } = require('nativewind/metro');
 const createMetroConfig = (projectRoot) =>
   withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, 'global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

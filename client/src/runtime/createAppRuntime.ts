@@ -2,7 +2,6 @@ import { AppState } from 'react-native';
 import { createNetworkTransport } from '../adapters/network/createNetworkTransport';
 import { createLocationPrompt } from '../features/session/createLocationPrompt';
 import type { Services } from '../ports/Services';
-import type { Transport } from '../ports/Transport';
 import type { AppRuntime } from './AppRuntime';
 import { createCoreRuntime } from './createCoreRuntime';
 import { RUNTIME_SERVICES } from './runtimeServices';
@@ -10,7 +9,7 @@ import { RUNTIME_SERVICES } from './runtimeServices';
 /** An entry point calls this once, at module scope, because a headless launch mounts no views. */
 export const createAppRuntime = (
   services: Services,
-  transport: Transport = createNetworkTransport(services.apiUrl),
+  transport = createNetworkTransport(services.apiUrl),
 ): AppRuntime => {
   const core = createCoreRuntime({
     transport,

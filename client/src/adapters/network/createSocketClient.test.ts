@@ -11,11 +11,15 @@ const HOUR_MS = 3_600_000;
 const EXPIRED_TOKEN = { code: 'unauthenticated', message: 'The access token has expired' } as const;
 const SERVER_BUSY = { code: 'service_unavailable', message: 'The database is unavailable' } as const;
 
-const createFixture = async (context: TestContext, { retryDelayMs = 0 } = {}) => {
+const createFixture = async (
+  context: TestContext,
+  { retryDelayMs = 0, acknowledgementTimeoutMs = HOUR_MS } = {},
+) => {
   const server = await startScriptedSocketServer();
   let tokenSerial = 1;
   const client = createSocketClient({
     apiUrl: server.url,
+    acknowledgementTimeoutMs,
     getDelayMs: () => retryDelayMs,
     credentials: {
       getAccessToken: () => `token-${tokenSerial}`,
@@ -66,16 +70,16 @@ test('rejects a refused emit with its code', async (context) => {
   });
 });
 
-test('rejects an emit that has no acknowledgement after 10 s, and replaces the connection', async (context) => {
-  const { client, connect } = await createFixture(context);
+test('replaces the connection after an acknowledgement times out', async (context) => {
+  const { server, client, connect, waitForStatus } = await createFixture(context, {
+    acknowledgementTimeoutMs: 20,
+  });
   await connect();
-  context.mock.timers.enable({ apis: ['setTimeout'] });
 
-  const emission = client.emit('presence:update', FIX);
-  context.mock.timers.tick(10_000);
+  await assert.rejects(client.emit('presence:update', FIX), { reason: 'timeout' });
+  await waitForStatus('connected');
 
-  await assert.rejects(emission, { reason: 'timeout' });
-  assert.equal(client.getStatus(), 'connecting');
+  assert.equal(server.handshakeTokens.length, 2);
 });
 
 test('rejects an emit whose connection drops before the acknowledgement', async (context) => {

@@ -9,7 +9,7 @@ import { getReconnectDelayMs } from './reconnectDelay';
 type SocketClientOptions = {
   apiUrl: string;
   credentials: RealtimeCredentials;
-  timeoutMs?: number;
+  acknowledgementTimeoutMs?: number;
   getDelayMs?: (failureCount: number, jitter: number) => number;
 };
 
@@ -26,7 +26,7 @@ const isTokenRejection = (error: Error): boolean =>
 export const createSocketClient = ({
   apiUrl,
   credentials,
-  timeoutMs = REQUEST_TIMEOUT_MS,
+  acknowledgementTimeoutMs = REQUEST_TIMEOUT_MS,
   getDelayMs = getReconnectDelayMs,
 }: SocketClientOptions): RealtimeClient => {
   const statusStore = createStore<RealtimeStatus>(() => 'stopped');
@@ -49,7 +49,10 @@ export const createSocketClient = ({
   };
 
   const handleConnectError = async (error: Error, accessToken: string | undefined): Promise<void> => {
-    if (!isTokenRejection(error)) return scheduleRetry('interrupted');
+    if (!isTokenRejection(error)) {
+      scheduleRetry('interrupted');
+      return;
+    }
     // An access token that expired between connections is routine, so only a repeated failure is reported.
     scheduleRetry(failureCount <= 1 ? statusStore.getState() : 'interrupted');
     // If the renewal fails, the next handshake is rejected too and renews again.
@@ -64,7 +67,7 @@ export const createSocketClient = ({
       auth: { token: accessToken },
       forceNew: true,
       reconnection: false,
-      timeout: timeoutMs,
+      timeout: REQUEST_TIMEOUT_MS,
     });
     socket.on('connect', () => {
       failureCount = 0;
@@ -102,7 +105,7 @@ export const createSocketClient = ({
       const sendingSocket = socket;
       if (!sendingSocket?.connected) throw new ConnectionError('unreachable', name);
       const acknowledgement = (await sendingSocket
-        .timeout(timeoutMs)
+        .timeout(acknowledgementTimeoutMs)
         .emitWithAck(name, payload)
         .catch(() => {
           if (!sendingSocket.connected) throw new ConnectionError('unreachable', name);

@@ -10,6 +10,7 @@ import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { useEffect } from 'react';
 import { createSimulatedDevice, type DeviceState, type SimulatedDevice } from '../device/simulatedDevice';
+import './appState';
 import { createFakeServer, type FakeServer, type FakeServerOptions } from './fakeServer';
 import { buildRide, RIDER } from './fixtures';
 import { createMemoryTokenStorage, TOKENS } from './memoryStorage';
