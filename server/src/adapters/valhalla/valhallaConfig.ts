@@ -17,8 +17,8 @@ const HIERARCHY_LIMITS = {
 };
 
 /**
- * The settings that Valhalla requires, because its own `getConfig` needs Python. Those that affect
- * a route have the values of `valhalla_build_config`.
+ * The settings that Valhalla requires, because its own `getConfig` needs Python. The tiles hold only roads for cars;
+ * the other settings that affect a route have the values of `valhalla_build_config`.
  */
 export const createValhallaConfig = (
   tileDirectory: string,
@@ -28,7 +28,8 @@ export const createValhallaConfig = (
   mjolnir: {
     tile_dir: tileDirectory,
     max_cache_size: TILE_CACHE_BYTES,
-    data_processing: { use_admin_db: false },
+    include_pedestrian: false,
+    include_bicycle: false,
   },
   loki: {
     actions: ['route', 'locate', 'trace_attributes'],

@@ -26,6 +26,14 @@ const VALHALLA_MANEUVER_TYPES: [Maneuver['type'], number[]][] = [
   ['ferry', [28]],
 ];
 
+// Tiles built without a database of country borders assume left-hand traffic, which makes the side of a
+// U-turn and the number of a roundabout exit wrong elsewhere. The exit's street name is always right.
+const removeDrivingSideDetails = (instruction: string): string =>
+  instruction
+    .replace(/(left|right) U-turn/, 'U-turn')
+    .replace(/take the \d+\w\w exit/, 'take the exit')
+    .replace(' and take the exit.', '.');
+
 export const toRoadRoute = ({ trip }: RouteResponse, durationFactor: number): RoadRoute => {
   const [{ shape, summary, maneuvers }] = trip.legs;
   return {
@@ -34,7 +42,7 @@ export const toRoadRoute = ({ trip }: RouteResponse, durationFactor: number): Ro
     durationMin: (summary.time / 60) * durationFactor,
     maneuvers: maneuvers.map(({ type, instruction, begin_shape_index }) => ({
       type: VALHALLA_MANEUVER_TYPES.find(([, values]) => values.includes(type))?.[0] ?? 'straight',
-      instruction,
+      instruction: removeDrivingSideDetails(instruction),
       pointIndex: begin_shape_index,
     })),
   };

@@ -3,7 +3,7 @@ import type { PostalAddress } from './cityExtract';
 
 // Street types of the languages that put the house number first: English, French, Vietnamese and Thai.
 const NUMBER_FIRST_STREET_TYPE_PATTERN =
-  /^(street|st|avenue|ave|road|rd|drive|lane|way|close|court|crescent|rue|chemin|impasse|duong|pho|ถนน.*|ซอย.*)$/;
+  /^(street|st|avenue|ave|road|rd|drive|lane|way|close|court|crescent|rue|chemin|duong|pho|ถนน.*|ซอย.*)$/;
 const MIN_NUMBER_FIRST_SHARE = 0.25;
 
 /** Formats as "18 Linden Avenue" or as "Ritterstraße 18", by the language of a city's `streetNames`. */

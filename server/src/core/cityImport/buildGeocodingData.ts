@@ -16,7 +16,17 @@ const STREET_RADIUS_KM = 0.15;
 // The centre of a park or airfield can be too far from a road to be routed to.
 const MAX_ROAD_DISTANCE_KM = 0.25;
 // A search for "airport" finds one in any language.
-const SEARCHABLE_CATEGORIES: string[] = ['airport', 'station', 'hospital'];
+const LANDMARK_CATEGORIES: string[] = ['airport', 'station', 'hospital'];
+const MAX_RANGE_NUMBER_COUNT = 10;
+
+/** "16-22" covers 16, 18, 20 and 22, on one side of the street. "12-305" is a house and a flat. */
+const expandNumberRange = (houseNumber: string): string[] => {
+  const [first = NaN, last = NaN] = /^(\d+)-(\d+)$/.exec(houseNumber)?.slice(1).map(Number) ?? [];
+  const step = (last - first) % 2 === 0 ? 2 : 1;
+  const count = (last - first) / step + 1;
+  if (!(count > 1 && count <= MAX_RANGE_NUMBER_COUNT)) return [];
+  return Array.from({ length: count }, (_value, index) => String(first + index * step));
+};
 
 export const buildGeocodingData = (extract: CityExtract, cityName: string): GeocodingData => {
   const streets = mergeStreets(extract);
@@ -58,6 +68,7 @@ export const buildGeocodingData = (extract: CityExtract, cityName: string): Geoc
       ? location
       : (findRoadPoint(location) ?? location);
     const surroundings = describeSurroundings(location);
+    const isLandmark = LANDMARK_CATEGORIES.includes(category) && prominence > 1;
     return {
       lat,
       lng,
@@ -65,28 +76,22 @@ export const buildGeocodingData = (extract: CityExtract, cityName: string): Geoc
       secondaryLabel: surroundings.join(', ') || null,
       category,
       prominence,
-      searchNames: toSearchNames(
-        SEARCHABLE_CATEGORIES.includes(category) ? [...names, `${names[0]} ${category}`] : names,
-      ),
+      searchNames: toSearchNames(isLandmark ? [...names, `${names[0]} ${category}`] : names),
       searchContext: toSearchContext([...surroundings, cityName]),
     };
   });
 
   // A street's index in `streets` is its feature id. Shops in one building repeat its address.
-  const addresses = streets.flatMap((street, streetId) => {
+  const addresses = streets.flatMap(({ names: [street], addresses: streetAddresses }, streetId) => {
     const addressesByNumber = new Map<string, GeocodingAddress>();
-    for (const address of street.addresses) {
-      const houseNumber = joinHouseNumber(splitWords(address.houseNumber));
-      const label = formatAddress({ street: street.names[0], houseNumber: address.houseNumber });
+    for (const address of streetAddresses) {
       const { lat, lng } = address;
-      addressesByNumber.set(houseNumber, {
-        streetId,
-        houseNumber,
-        label,
-        secondaryLabel: getDistrictName(address),
-        lat,
-        lng,
-      });
+      const label = formatAddress({ street, houseNumber: address.houseNumber });
+      const row = { streetId, label, secondaryLabel: getDistrictName(address), lat, lng };
+      const ownNumber = joinHouseNumber(splitWords(address.houseNumber));
+      const unusedNumbers = expandNumberRange(ownNumber).filter((number) => !addressesByNumber.has(number));
+      for (const houseNumber of [ownNumber, ...unusedNumbers])
+        addressesByNumber.set(houseNumber, { ...row, houseNumber });
     }
     return [...addressesByNumber.values()];
   });

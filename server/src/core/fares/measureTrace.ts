@@ -2,13 +2,8 @@ import { decodePolyline, measureDistanceKm, measureHeading, type Coordinates } f
 import type { CityRecord } from '../../ports/CityRepository';
 import type { MatchedTrace, RoutingService } from '../../ports/RoutingService';
 import { measurePathKm } from '../cities/measurePathKm';
-import {
-  dropImplausibleFixes,
-  isReachable,
-  measureElapsedSeconds,
-  mergeStationaryFixes,
-  type TraceFix,
-} from './filterTrace';
+import { dropImplausibleFixes, mergeStationaryFixes } from './filterTrace';
+import { isReachable, measureElapsedSeconds, type TraceFix } from './traceFix';
 
 const MAX_FIX_INTERVAL_SECONDS = 30;
 // Across a shorter gap, GPS error can turn a route into a loop around the block.
@@ -16,29 +11,36 @@ const MIN_ROUTED_GAP_KM = 0.1;
 const MAX_MATCH_DEVIATION = 0.1;
 const MAX_POINTS_PER_MATCH = 200;
 
-type Section = { firstFix: TraceFix; lastFix: TraceFix; points: Coordinates[] };
+/** A part of the trace without a gap. */
+type Section = { firstFix: TraceFix; lastFix: TraceFix; fixes: TraceFix[] };
+type MeasuredSection = Section & MatchedTrace;
+
+const isGap = (earlier: TraceFix, later: TraceFix): boolean =>
+  measureElapsedSeconds(earlier, later) > MAX_FIX_INTERVAL_SECONDS &&
+  measureDistanceKm(earlier, later) >= MIN_ROUTED_GAP_KM;
 
 const splitAtGaps = (fixes: TraceFix[]): Section[] => {
-  const runs: { firstFix: TraceFix; lastFix: TraceFix; fixes: TraceFix[] }[] = [];
+  const sections: Section[] = [];
   for (const fix of fixes) {
-    const run = runs.at(-1);
-    const isContinuous =
-      run &&
-      (measureElapsedSeconds(run.lastFix, fix) <= MAX_FIX_INTERVAL_SECONDS ||
-        measureDistanceKm(run.lastFix, fix) < MIN_ROUTED_GAP_KM);
-    if (isContinuous) {
-      run.fixes.push(fix);
-      run.lastFix = fix;
+    const section = sections.at(-1);
+    if (section && !isGap(section.lastFix, fix)) {
+      section.fixes.push(fix);
+      section.lastFix = fix;
     } else {
-      runs.push({ firstFix: fix, lastFix: fix, fixes: [fix] });
+      sections.push({ firstFix: fix, lastFix: fix, fixes: [fix] });
     }
   }
-  return runs.map(({ fixes: runFixes, ...ends }) => ({ ...ends, points: mergeStationaryFixes(runFixes) }));
+  return sections;
 };
 
 const toUnmatchedLeg = (points: Coordinates[]): MatchedTrace => ({
   distanceKm: measurePathKm(points),
   points,
+});
+
+const joinLegs = (legs: MatchedTrace[]): MatchedTrace => ({
+  distanceKm: legs.reduce((totalKm, leg) => totalKm + leg.distanceKm, 0),
+  points: legs.flatMap((leg) => leg.points),
 });
 
 const matchLeg = async (
@@ -54,14 +56,29 @@ const matchLeg = async (
     : unmatchedLeg;
 };
 
+const measureSection = async (
+  routing: RoutingService,
+  city: CityRecord,
+  { fixes }: Section,
+): Promise<MatchedTrace> => {
+  const points = mergeStationaryFixes(fixes);
+  if (points.length === 1) return toUnmatchedLeg(points);
+  const legs: MatchedTrace[] = [];
+  for (let start = 0; start < points.length - 1; start += MAX_POINTS_PER_MATCH - 1) {
+    legs.push(await matchLeg(routing, city, points.slice(start, start + MAX_POINTS_PER_MATCH)));
+  }
+  return joinLegs(legs);
+};
+
+/** Routes between the matched ends, because a raw fix may be nearer to the opposite carriageway. */
 const bridgeGap = async (
   routing: RoutingService,
   city: CityRecord,
-  { before, after }: { before: Section; after: Section },
+  { before, after }: { before: MeasuredSection; after: MeasuredSection },
 ): Promise<MatchedTrace> => {
   const origin = before.points.at(-1) ?? before.lastFix;
   const destination = after.points[0] ?? after.firstFix;
-  const approach = before.points.at(-2);
+  const approach = before.points.findLast((point) => measureDistanceKm(point, origin) > 0);
   const heading = approach ? measureHeading(approach, origin) : null;
   const route = await routing
     .findRoute({ city, origin: { ...origin, heading }, destination, priority: 'ride' })
@@ -85,19 +102,12 @@ export const measureTrace = async (
 
   // Calls are sequential so that a ride of hours occupies one slot of the routing queue.
   const legs: MatchedTrace[] = [];
-  let previousSection: Section | undefined;
+  let before: MeasuredSection | undefined;
   for (const section of splitAtGaps(plausibleFixes)) {
-    if (previousSection)
-      legs.push(await bridgeGap(routing, city, { before: previousSection, after: section }));
-    if (section.points.length === 1) legs.push(toUnmatchedLeg(section.points));
-    for (let start = 0; start < section.points.length - 1; start += MAX_POINTS_PER_MATCH - 1) {
-      legs.push(await matchLeg(routing, city, section.points.slice(start, start + MAX_POINTS_PER_MATCH)));
-    }
-    previousSection = section;
+    const after = { ...section, ...(await measureSection(routing, city, section)) };
+    if (before) legs.push(await bridgeGap(routing, city, { before, after }));
+    legs.push(after);
+    before = after;
   }
-
-  return {
-    distanceKm: legs.reduce((totalKm, leg) => totalKm + leg.distanceKm, 0),
-    points: legs.flatMap((leg) => leg.points),
-  };
+  return joinLegs(legs);
 };

@@ -3,6 +3,8 @@ const MAX_WORD_LENGTH = 60;
 // Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Other scripts' marks are letters.
 const OPTIONAL_MARK_PATTERN = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1-\u05c7]|[\u064b-\u065f]|\u0640/g;
 const APOSTROPHE_PATTERN = /['’‘ʼʻ`´]/g;
+// "ß" and "ss" both become one letter, so that they are equal and a mistyped "ß" is one edit.
+const DOUBLE_S_PATTERN = /s{2,}/g;
 const ARABIC_INDIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 // The unit that follows a house number in Chinese, Japanese and Korean.
 const HOUSE_NUMBER_UNIT_PATTERN = /(?<=\d)(号|號|番地|번지)/g;
@@ -17,7 +19,7 @@ const WORD_PATTERN = new RegExp(String.raw`[\p{L}\p{M}\p{N}]{1,${MAX_WORD_LENGTH
 
 // Letters that Unicode does not decompose into a base letter and an accent.
 const BASE_LETTERS: Record<string, string> = {
-  ß: 'ss',
+  ß: 's',
   æ: 'ae',
   œ: 'oe',
   ø: 'o',
@@ -43,6 +45,7 @@ export const splitWords = (text: string): string[] => {
     .replace(OPTIONAL_MARK_PATTERN, '')
     .normalize('NFC');
   const spacedText = replaceLetters(unaccentedText, BASE_LETTERS)
+    .replace(DOUBLE_S_PATTERN, 's')
     .replace(ARABIC_INDIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(HOUSE_NUMBER_UNIT_PATTERN, ' ')
     .replace(NUMBER_BOUNDARY_PATTERN, ' ');

@@ -6,7 +6,7 @@ export type Interpretation = { words: string[]; houseNumber: string | null };
 const MAX_WORD_COUNT = 12;
 const MAX_INTERPRETATION_COUNT = 5;
 const HOUSE_NUMBER_PATTERN = /^\d+(\p{L}\d*|bis|ter)?$/u;
-const HOUSE_NUMBER_CONTINUATION_PATTERN = /^(\d+\p{L}?|\p{L}\d*|bis|ter)$/u;
+const HOUSE_NUMBER_CONTINUATION_PATTERN = /^(\d{1,4}\p{L}?|\p{L}\d*|bis|ter)$/u;
 const MAX_HOUSE_NUMBER_WORD_COUNT = 4;
 
 export const parseQuery = (query: string): Interpretation[] => {

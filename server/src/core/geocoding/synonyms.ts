@@ -1,6 +1,8 @@
-// Each entry is a normalised word followed by its abbreviations.
+import { splitWords } from './normalizeText';
+
+// Each entry is a word followed by its abbreviations.
 const STREET_TYPES = [
-  'street st str',
+  'street st',
   'avenue ave av',
   'road rd',
   'boulevard blvd bd bvd',
@@ -85,9 +87,9 @@ const STREET_TYPES = [
   'бульвар бул',
   'набережная наб',
   'шоссе ш',
-  'οδοσ οδ',
-  'λεωφοροσ λεωφ λ',
-  'πλατεια πλ',
+  'οδός οδ',
+  'λεωφόρος λεωφ λ',
+  'πλατεία πλ',
 ];
 
 const DIRECTIONS = [
@@ -134,10 +136,12 @@ const OTHER_WORDS = [
 ];
 
 // Street types that are written as the end of the name: "Ritterstraße", "Kungsgatan".
-const STREET_SUFFIX_PATTERN =
-  /^(.{3,})(strasse|str|platz|allee|gasse|weg|chaussee|straat|laan|plein|gracht|gatan|gata|gade|vagen|veien|vej|katu)$/;
+const STREET_SUFFIXES = splitWords(
+  'straße str platz allee gasse weg chaussee straat laan plein gracht gatan gata gade vägen veien vej katu',
+);
+const STREET_SUFFIX_PATTERN = new RegExp(`^(.{3,})(${STREET_SUFFIXES.join('|')})$`);
 
-const splitEntries = (entries: string[]): string[][] => entries.map((entry) => entry.split(' '));
+const splitEntries = (entries: string[]): string[][] => entries.map(splitWords);
 
 const GENERIC_WORDS = new Set(splitEntries([...STREET_TYPES, ...DIRECTIONS]).flat());
 
@@ -147,7 +151,7 @@ for (const words of splitEntries([...STREET_TYPES, ...DIRECTIONS, ...OTHER_WORDS
     SYNONYMS_BY_WORD.set(word, [...new Set([...(SYNONYMS_BY_WORD.get(word) ?? []), ...words])]);
 }
 
-/** `word` and its abbreviations or expansions: "st" gives "street" and "saint"; "ritterstr" gives "ritterstrasse". */
+/** `word` and its abbreviations or expansions: "st" gives "street" and "saint"; "marktpl" gives "marktplatz". */
 export const listSynonyms = (word: string): string[] => {
   const compound = /^(.{3,})(str|pl|g|v)$/.exec(word);
   const [, stem = '', abbreviation = ''] = compound ?? [];
@@ -163,7 +167,7 @@ export const listSynonyms = (word: string): string[] => {
 /** Whether `word` is a street type or direction, which people often omit. */
 export const isGenericWord = (word: string): boolean => GENERIC_WORDS.has(word);
 
-/** "ritterstrasse" gives "ritter" and "strasse". Any other word is returned alone. */
+/** "lindenallee" gives "linden" and "allee". Any other word is returned alone. */
 export const splitStreetSuffix = (word: string): string[] =>
   STREET_SUFFIX_PATTERN.exec(word)?.slice(1) ?? [word];
 
@@ -171,7 +175,5 @@ export const splitStreetSuffix = (word: string): string[] =>
 export const toStreetKey = (words: string[]): string =>
   words
     .flatMap(splitStreetSuffix)
-    .map((word) =>
-      word === 'str' || word === 'strasse' ? 'street' : (SYNONYMS_BY_WORD.get(word)?.[0] ?? word),
-    )
+    .map((word) => SYNONYMS_BY_WORD.get(word)?.[0] ?? word)
     .join('');
