@@ -1,5 +1,5 @@
-import colorsByScheme from '@sameway/client/src/theme/colors.json';
-import fontFamilies from '@sameway/client/src/theme/fontFamilies.json';
+import colorsByScheme from '@sameway/client/src/theme/colors.json' with { type: 'json' };
+import fontFamilies from '@sameway/client/src/theme/fontFamilies.json' with { type: 'json' };
 import type {
   ExpressionSpecification,
   LayerSpecification,

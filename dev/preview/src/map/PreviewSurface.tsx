@@ -39,6 +39,7 @@ export const PreviewSurface = ({
   const hasFramedRef = useRef(false);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [isIdle, setIsIdle] = useState(false);
+  const [isGestureActive, setIsGestureActive] = useState(false);
   const [resizeCount, setResizeCount] = useState(0);
   const colors = colorsByScheme[colorScheme];
 
@@ -54,9 +55,12 @@ export const PreviewSurface = ({
     });
     createdMap.on('move', (event) => {
       setIsIdle(false);
-      if (event.originalEvent) handleGesture();
+      if (!event.originalEvent) return;
+      setIsGestureActive(true);
+      handleGesture();
     });
     createdMap.on('moveend', () => {
+      setIsGestureActive(false);
       handleMoveEnd(createdMap.getCenter().wrap());
     });
     createdMap.once('style.load', () => {
@@ -84,8 +88,11 @@ export const PreviewSurface = ({
   }, [map, styleUrl]);
 
   useEffect(() => {
-    map?.setPadding({ top, bottom, left: 0, right: 0 });
-  }, [map, top, bottom]);
+    // setPadding would abort a drag, so it waits for the end of one.
+    if (!map || isGestureActive) return;
+    const current = map.getPadding();
+    if (current.top !== top || current.bottom !== bottom) map.setPadding({ top, bottom, left: 0, right: 0 });
+  }, [map, top, bottom, isGestureActive]);
 
   useEffect(() => {
     // The container has no size while another screen covers this one.

@@ -6,7 +6,7 @@ import { FLOATING_SHADOW } from '../../../theme/shadows';
 const HANDLE_HEIGHT = 22;
 const TITLE_HEIGHT = 58;
 const EXPANDED_INDEX = 1;
-const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 12 };
+const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 10 };
 
 type MapSheetProps = {
   children: ReactNode;
@@ -97,7 +97,7 @@ export const MapSheet = ({
         style={{ paddingBottom: bottomInset }}
       >
         {footer ? (
-          <View className="px-5 pb-1 pt-1">
+          <View className="px-5 pb-1 pt-2">
             {isScrollable && <View className="absolute -top-px left-0 right-0 h-px bg-border" />}
             {footer}
           </View>
