@@ -37,7 +37,7 @@ const createPlugins = (clientDirectory: string): Plugins => [
     'expo-splash-screen',
     {
       image: `${clientDirectory}/assets/splash-icon.png`,
-      imageWidth: 160,
+      imageWidth: 120,
       backgroundColor: light.background,
       dark: { image: `${clientDirectory}/assets/splash-icon.png`, backgroundColor: dark.background },
     },

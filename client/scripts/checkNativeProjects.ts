@@ -56,7 +56,7 @@ const checkIosProject = (sourceDirectory: string): void => {
   const usageDescriptionKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
   assert.deepEqual(usageDescriptionKeys.sort(), EXPECTED_USAGE_DESCRIPTION_KEYS);
-  for (const key of usageDescriptionKeys) assert.match(String(infoPlist[key]), /^Sameway uses /);
+  for (const key of usageDescriptionKeys) assert.match(JSON.stringify(infoPlist[key]), /^"Sameway uses /);
   assert.deepEqual(infoPlist.UIBackgroundModes, ['location']);
   assert.ok(infoPlist.UIApplicationSceneManifest, 'Info.plist has no UIApplicationSceneManifest');
   assert.deepEqual(IOSConfig.Scheme.getSchemesFromPlist(infoPlist), ['sameway', 'app.sameway.mobile']);

@@ -8,12 +8,12 @@ import {
   subscribeToPrivacyPrefs,
 } from '../settings/api/privacyQueries';
 import { isValidFix } from './core/fixes';
-import { getDevicePosition, isLocationGranted, locationStore } from './core/locationStore';
-import { createPositionMonitor } from './core/positionMonitor';
-import { createPositionPublisher } from './core/positionPublisher';
+import { getDevicePosition, isLocationGranted, locationStore } from './state/locationStore';
+import { createPositionMonitor } from './state/positionMonitor';
+import { createPositionPublisher } from './state/positionPublisher';
 import { getReportingPlan, IDLE_PLAN, type ReportingPlan } from './core/reportingPlan';
 import { createTrackingController } from './core/trackingController';
-import { persistUnsentFixes } from './core/unsentFixes';
+import { persistUnsentFixes } from './state/unsentFixes';
 
 const BACKGROUND_RECONNECT_INTERVAL_MS = 10_000;
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import type { LocationPermission } from '../../../ports/LocationService';
 import { useServices } from '../../../runtime/runtimeContext';
-import { isLocationGranted, locationStore } from '../core/locationStore';
+import { isLocationGranted, locationStore } from '../state/locationStore';
 
 type LocationPermissionControls = {
   permission: LocationPermission | null;

@@ -24,8 +24,9 @@ const createQueryOptions = (api: CallRoute): PrivacyQueryOptions => ({
 export const getCachedPrivacyPrefs = (queryClient: QueryClient): PrivacyPrefs | undefined =>
   queryClient.getQueryData<PrivacyPrefs>(PRIVACY_KEY);
 
-export const prefetchPrivacyPrefs = (queryClient: QueryClient, api: CallRoute): Promise<void> =>
-  queryClient.prefetchQuery(createQueryOptions(api));
+/** Never rejects: after a failure, the cache stays empty. */
+export const prefetchPrivacyPrefs = (queryClient: QueryClient, api: CallRoute): Promise<unknown> =>
+  queryClient.query(createQueryOptions(api)).catch(() => undefined);
 
 export const subscribeToPrivacyPrefs = (queryClient: QueryClient, listener: () => void): (() => void) =>
   queryClient.getQueryCache().subscribe((event) => {

@@ -1,5 +1,5 @@
 import type { DeviceFix, LocationService } from '../../../ports/LocationService';
-import { getFixAgeMs, isFixAfter } from './fixes';
+import { getFixAgeMs, isFixAfter } from '../core/fixes';
 import { getDevicePosition, locationStore } from './locationStore';
 
 const SIGNAL_TIMEOUT_MS = 60_000;

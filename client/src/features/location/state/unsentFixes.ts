@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceFix } from '../../../ports/LocationService';
 import type { KeyValueStorage } from '../../../ports/Storage';
-import { isFixAfter, toPositionFix } from './fixes';
+import { isFixAfter, toPositionFix } from '../core/fixes';
 
 const STORAGE_KEY = 'location.unsentFixes';
 

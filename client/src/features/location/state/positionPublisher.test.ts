@@ -3,7 +3,7 @@ import { afterEach, beforeEach, mock, test } from 'node:test';
 import { MAX_FIXES_PER_UPLOAD, type PositionFix } from '@sameway/contracts';
 import type { KeyValueStorage } from '../../../ports/Storage';
 import { createPositionPublisher } from './positionPublisher';
-import { IDLE_PLAN, type ReportingPlan } from './reportingPlan';
+import { IDLE_PLAN, type ReportingPlan } from '../core/reportingPlan';
 import { persistUnsentFixes, sendWithUnsentFixes, setTracedRideId } from './unsentFixes';
 
 const ONLINE_PLAN: ReportingPlan = { trackingRole: 'driver', shouldUpload: true, tracedRideId: null };

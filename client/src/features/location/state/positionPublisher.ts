@@ -1,7 +1,7 @@
 import { POSITION_MAX_AGE_MS, type PositionFix } from '@sameway/contracts';
 import type { DeviceFix } from '../../../ports/LocationService';
-import { getFixAgeMs, sampleFixes, toPositionFix } from './fixes';
-import type { ReportingPlan } from './reportingPlan';
+import { getFixAgeMs, sampleFixes, toPositionFix } from '../core/fixes';
+import type { ReportingPlan } from '../core/reportingPlan';
 import { appendUnsentFixes, getTracedRideId, sendWithUnsentFixes, setTracedRideId } from './unsentFixes';
 
 type PositionPublisher = {

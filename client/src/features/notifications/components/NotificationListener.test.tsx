@@ -1,0 +1,84 @@
+import type { PushPayload } from '@sameway/contracts';
+import { setAppState } from '@sameway/dev-app/src/testing/appState';
+import { buildRide } from '@sameway/dev-app/src/testing/fixtures';
+import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { hideToast } from '../../../components/toastStore';
+import type { PushService } from '../../../ports/PushService';
+import { goHome } from '../../navigation/navigationActions';
+
+const RIDE = buildRide({ status: 'accepted' });
+const CHAT_PUSH: PushPayload = {
+  id: 'push-1',
+  kind: 'chat',
+  rideId: RIDE.id,
+  title: 'Daniel',
+  body: 'At gate 2',
+};
+
+const renderRide = () => renderApp({ state: { activeRide: RIDE } });
+
+const launchFromNotification = (payload: PushPayload) => {
+  const push: PushService = {
+    getPermission: async () => 'granted',
+    register: async () => 'granted',
+    onMessage: () => jest.fn(),
+    onOpen: (listener) => {
+      listener(payload);
+      return jest.fn();
+    },
+  };
+  return renderApp({ state: { activeRide: RIDE }, services: { createPushService: () => push } });
+};
+
+beforeEach(hideToast);
+
+test('opens the chat from the toast of a message that arrives on another screen', async () => {
+  const { server, getPath } = await renderRide();
+  act(goHome);
+
+  act(() => server.sendEvent('push:message', CHAT_PUSH));
+  fireEvent.press(screen.getByRole('button', { name: 'Reply' }));
+
+  expect(getPath()).toBe(`/ride/${RIDE.id}/chat`);
+});
+
+test('shows no toast on a screen of that ride', async () => {
+  const { server } = await renderRide();
+
+  act(() => server.sendEvent('push:message', CHAT_PUSH));
+
+  expect(screen.queryByText(CHAT_PUSH.body)).toBeNull();
+});
+
+test('shows no toast in the background', async () => {
+  const { server } = await renderRide();
+  act(goHome);
+  act(() => setAppState('background'));
+
+  act(() => server.sendEvent('push:message', CHAT_PUSH));
+
+  expect(screen.queryByText(CHAT_PUSH.body)).toBeNull();
+});
+
+test('opens the ride when its status notification is tapped', async () => {
+  const { device, getPath } = await renderRide();
+  act(goHome);
+
+  act(() => device.pushOpenListeners.forEach((listener) => listener({ ...CHAT_PUSH, kind: 'ride_status' })));
+
+  expect(getPath()).toBe(`/ride/${RIDE.id}`);
+});
+
+test('stacks Home, the ride and the chat when a chat notification launches the app', async () => {
+  const { getPath } = await launchFromNotification(CHAT_PUSH);
+
+  const paths = [getPath()];
+  while (router.canGoBack()) {
+    act(() => router.back());
+    paths.push(getPath());
+  }
+
+  expect(paths).toEqual([`/ride/${RIDE.id}/chat`, `/ride/${RIDE.id}`, '/']);
+});
