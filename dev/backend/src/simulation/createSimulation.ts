@@ -25,7 +25,7 @@ export type SimulationOptions = {
   logger: Logger;
 };
 
-export type Simulation = {
+type Simulation = {
   users: { name: string; runStep: () => Promise<void> }[];
   /** Sets the drivers offline, except those on a ride, and closes every socket. */
   close: () => Promise<void>;

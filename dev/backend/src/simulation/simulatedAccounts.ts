@@ -5,7 +5,7 @@ export type Account = { phone: string; profile: { displayName: string; role: Rol
 /** A circle whose centre lies `distanceKm` from the simulation's centre, in the direction of `heading`. */
 export type CruisingArea = { distanceKm: number; heading: number; radiusKm: number };
 
-export type DriverAccount = Account & { vehicle: VehicleInput; cruisingArea: CruisingArea };
+type DriverAccount = Account & { vehicle: VehicleInput; cruisingArea: CruisingArea };
 
 /** Sweden reserves +46 70 174 06 05 to 99 for fiction. */
 export const createFictionalPhone = (suffix: number): string =>

@@ -15,7 +15,7 @@ type DriverOptions = {
   shouldDecline: (offer: Offer) => Promise<boolean>;
 };
 
-export type SimulatedDriver = {
+type SimulatedDriver = {
   /** Reads the driver's state from the server and acts on it, so a failed step is simply repeated. */
   runStep: () => Promise<void>;
   respondToOffer: (offer: Offer) => Promise<void>;

@@ -22,7 +22,7 @@ const TRIP_DISTANCE_KM = 2.2;
 
 type RiderOptions = { session: Session; listHumanDrivers: () => Promise<AvailableDriver[]> };
 
-export type SimulatedRider = {
+type SimulatedRider = {
   runStep: () => Promise<void>;
   isOwnOffer: (offer: Offer) => boolean;
   /** Cancels the current search and delays the next, which frees the driver for another rider's request. */

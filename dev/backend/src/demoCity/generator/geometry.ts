@@ -37,6 +37,26 @@ export const interpolatePoint = (start: Point, end: Point, fraction: number): Po
   y: start.y + (end.y - start.y) * fraction,
 });
 
+const measureCrossProduct = (origin: Point, first: Point, second: Point): number =>
+  (first.x - origin.x) * (second.y - origin.y) - (first.y - origin.y) * (second.x - origin.x);
+
+/** The fraction of the way from `start` to `end` at which the line through `lineStart` and `lineEnd` crosses. */
+const findCrossingFraction = (start: Point, end: Point, lineStart: Point, lineEnd: Point): number => {
+  const startProduct = measureCrossProduct(lineStart, lineEnd, start);
+  return startProduct / (startProduct - measureCrossProduct(lineStart, lineEnd, end));
+};
+
+/** The point that two segments share, their ends included. Null for parallel segments. */
+export const findCrossing = (
+  [start, end]: [Point, Point],
+  [otherStart, otherEnd]: [Point, Point],
+): Point | null => {
+  const fraction = findCrossingFraction(start, end, otherStart, otherEnd);
+  const otherFraction = findCrossingFraction(otherStart, otherEnd, start, end);
+  const isOnBoth = fraction >= 0 && fraction <= 1 && otherFraction >= 0 && otherFraction <= 1;
+  return isOnBoth ? interpolatePoint(start, end, fraction) : null;
+};
+
 export const createRange = (length: number): number[] => Array.from({ length }, (_value, index) => index);
 
 /** A negative `index` counts from the end. */

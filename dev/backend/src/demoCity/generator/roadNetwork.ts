@@ -1,8 +1,7 @@
-import { InternalClipper } from 'clipper2-ts';
 import { countBy, groupBy } from 'es-toolkit';
 import Flatbush from 'flatbush';
 import type { Point } from '../projection';
-import { getItem, listSegments, measureDistance, measureLength, type Path } from './geometry';
+import { findCrossing, getItem, listSegments, measureDistance, measureLength, type Path } from './geometry';
 import type { Street } from './mainRoads';
 
 /** The part of a street between two neighbouring junctions. */
@@ -36,10 +35,10 @@ const insertCrossings = (streets: Street[]): Path[] => {
     for (const otherIndex of spatialIndex.search(...getBox(segment.ends), (found) => found > index)) {
       const other = getItem(segments, otherIndex);
       if (other.street === segment.street) continue;
-      if (!InternalClipper.segsIntersect(...segment.ends, ...other.ends, true)) continue;
-      const crossing = roundPoint(InternalClipper.getLineIntersectPtD(...segment.ends, ...other.ends).ip);
-      segment.points.push(crossing);
-      other.points.push(crossing);
+      const crossing = findCrossing(segment.ends, other.ends);
+      if (!crossing) continue;
+      segment.points.push(roundPoint(crossing));
+      other.points.push(roundPoint(crossing));
     }
   }
 
