@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type GestureResponderEvent, type LayoutRectangle } from 'react-native';
+import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import RNMapView, { UrlTile, type MapPressEvent, type Region } from 'react-native-maps';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapSurfaceProps } from '../../ports/MapView';
 import { toCoordinates, toRegion } from './mapGeometry';
+import { useGestureDetection } from './useGestureDetection';
 
 const CAMERA_ANIMATION_MS = 600;
 const TILE_SIZE_PIXELS = 512;
@@ -14,7 +15,7 @@ type NativeSurfaceProps = MapSurfaceProps & {
   tileUrlTemplate: string;
   /** The first region when `bounds` is null. */
   fallbackRegion: Region | undefined;
-  onRegionChange: (region: Region) => void;
+  onRegionSettle: (region: Region) => void;
 };
 
 export const NativeSurface = ({
@@ -29,13 +30,14 @@ export const NativeSurface = ({
   children,
   tileUrlTemplate,
   fallbackRegion,
-  onRegionChange,
+  onRegionSettle,
 }: NativeSurfaceProps): ReactElement => {
   const mapRef = useRef<RNMapView>(null);
   const hasFramedRef = useRef(false);
   const [initialRegion] = useState(bounds ? toRegion(bounds) : fallbackRegion);
   const [isReady, setIsReady] = useState(false);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const gesture = useGestureDetection(onGesture);
   const safeArea = useSafeAreaInsets();
   // On iOS mapPadding sets layoutMargins, to which UIKit adds the safe area.
   const implicitPadding = Platform.OS === 'ios' ? safeArea : { top: 0, bottom: 0 };
@@ -56,10 +58,12 @@ export const NativeSurface = ({
 
   const updateCamera = useEffectEvent(() => {
     if (!bounds) {
-      if (hasFramedRef.current) reportCenter();
+      // New padding moves the viewport's centre without a region event.
+      if (!gesture.isActive()) reportCenter();
       return;
     }
     const isAnimated = hasFramedRef.current && !isMotionReduced;
+    gesture.reset();
     mapRef.current?.animateToRegion(toRegion(bounds), isAnimated ? CAMERA_ANIMATION_MS : 0);
     hasFramedRef.current = true;
   });
@@ -79,11 +83,6 @@ export const NativeSurface = ({
     if (nativeEvent.action !== 'marker-press') onPress?.(toCoordinates(nativeEvent.coordinate));
   };
 
-  // Apple Maps never sets isGesture, so a pan, a double tap and a pinch are each detected separately.
-  const handleTouchStart = ({ nativeEvent }: GestureResponderEvent): void => {
-    if (nativeEvent.touches.length > 1) onGesture?.();
-  };
-
   return (
     <View
       testID="map"
@@ -92,7 +91,7 @@ export const NativeSurface = ({
       onLayout={(event) => {
         setLayout(event.nativeEvent.layout);
       }}
-      onTouchStart={handleTouchStart}
+      onTouchStart={gesture.handleTouchStart}
     >
       <RNMapView
         ref={mapRef}
@@ -112,13 +111,12 @@ export const NativeSurface = ({
           setIsReady(true);
         }}
         onPress={handlePress}
-        onPanDrag={() => onGesture?.()}
-        onDoublePress={() => onGesture?.()}
-        onRegionChangeStart={(_region, { isGesture }) => {
-          if (isGesture) onGesture?.();
-        }}
+        onPanDrag={gesture.begin}
+        onDoublePress={gesture.begin}
+        onRegionChange={gesture.handleRegionChange}
         onRegionChangeComplete={(region) => {
-          onRegionChange(region);
+          gesture.reset();
+          onRegionSettle(region);
           reportCenter();
         }}
       >

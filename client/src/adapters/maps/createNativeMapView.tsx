@@ -24,7 +24,7 @@ export const createNativeMapView = ({ mapboxToken }: { mapboxToken: string }): M
           {...props}
           tileUrlTemplate={`https://api.mapbox.com/styles/v1/mapbox/${MAPBOX_STYLES[colorScheme]}/tiles/256/{z}/{x}/{y}@2x?access_token=${mapboxToken}`}
           fallbackRegion={lastRegion}
-          onRegionChange={setLastRegion}
+          onRegionSettle={setLastRegion}
         />
         <MapboxAttribution bottom={padding.bottom} />
       </SafeAreaProvider>
