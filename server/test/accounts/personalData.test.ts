@@ -3,10 +3,15 @@ import { after, before, describe, test } from 'node:test';
 import { DELETED_USER_NAME, type Role } from '@sameway/contracts';
 import { sendRouteRequest } from '@sameway/dev-backend/api/apiClient';
 import { assertRefusal } from '@sameway/dev-backend/testing/assertRefusal';
+import {
+  createRideFixture,
+  DROPOFF,
+  PICKUP,
+  type ConnectedUser,
+} from '@sameway/dev-backend/testing/rideFixture';
 import { startTestServer, type TestServer } from '@sameway/dev-backend/testing/startTestServer';
 import { createUniquePhone, type TestUser } from '@sameway/dev-backend/testing/testUsers';
 import { createJpegBody } from './createImage';
-import { acceptRide, completeRide, PICKUP } from './rideSteps';
 
 let server: TestServer;
 before(async () => (server = await startTestServer()));
@@ -49,11 +54,12 @@ const createUserWithData = async (role: Role) => {
   await user.call('updatePrivacyPrefs', { body: { requirePickupPin: true } });
   await server.anonymous.call('requestCode', { body: { phone: user.phone } });
 
-  return { user, contact, photoUrl: photoUrl!, texts: { ...texts, phone: user.phone.slice(1) } };
+  return { user, card, contact, photoUrl: photoUrl!, texts: { ...texts, phone: user.phone.slice(1) } };
 };
 
-const recordResponses = (user: TestUser, responses: unknown[]): TestUser => ({
+const connectAndRecord = async (user: TestUser, responses: unknown[]): Promise<ConnectedUser> => ({
   ...user,
+  socket: await user.connect(),
   call: async (name, request) => {
     const response = await user.call(name, request);
     responses.push(response);
@@ -66,17 +72,18 @@ const runRideWithEveryFeature = async () => {
   const parties = { rider: await createUserWithData('rider'), driver: await createUserWithData('driver') };
   const responses = { rider: [] as unknown[], driver: [] as unknown[] };
   const users = {
-    rider: recordResponses(parties.rider.user, responses.rider),
-    driver: recordResponses(parties.driver.user, responses.driver),
+    rider: await connectAndRecord(parties.rider.user, responses.rider),
+    driver: await connectAndRecord(parties.driver.user, responses.driver),
   };
 
-  const acceptedRide = await acceptRide(server, {
-    ...users,
-    request: { pickupNote: parties.rider.texts.noteOrPlate },
-  });
-  const sockets = { rider: acceptedRide.riderSocket, driver: acceptedRide.driverSocket };
-  const { id: rideId, assignmentId } = acceptedRide.ride;
-  const params = { id: rideId };
+  const sockets = { rider: users.rider.socket, driver: users.driver.socket };
+
+  const fixture = createRideFixture(server);
+  await users.driver.call('setAvailability', { body: { online: true } });
+  await fixture.moveDriver(users.driver, PICKUP);
+  const request = { pickupNote: parties.rider.texts.noteOrPlate, paymentMethodId: parties.rider.card.id };
+  const { params } = await fixture.createRide('arrived', { ...users, request });
+  const { id: rideId, assignmentId, pickupPin } = await users.rider.call('getRide', { params });
   const link = await users.rider.call('createShareLink', {
     params,
     body: { contactId: parties.rider.contact.id },
@@ -99,7 +106,11 @@ const runRideWithEveryFeature = async () => {
     await users[role].call('getUserState', {});
     await users[role].call('listNearbyDrivers', { query: PICKUP });
   }
-  await completeRide(server, acceptedRide);
+  await users.driver.call('startRide', { params, body: { pin: pickupPin! } });
+  server.time.advance(720_000);
+  await sockets.driver.emit('presence:update', DROPOFF);
+  await users.driver.call('completeRide', { params, body: {} });
+  await users.driver.call('confirmPayment', { params, body: { isPaymentReceived: true } });
   await viewer.waitForDisconnect();
 
   for (const role of ROLES) {
@@ -240,7 +251,7 @@ for (const role of ROLES) {
 }
 
 test('neither party can delete the account during a ride', async () => {
-  const { rider, driver } = await acceptRide(server);
+  const { rider, driver } = await createRideFixture(server).createRide('accepted');
 
   await assertRefusal(rider.call('deleteAccount', {}), 'ride_active');
   await assertRefusal(driver.call('deleteAccount', {}), 'ride_active');

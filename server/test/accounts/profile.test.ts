@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { assertRefusal } from '@sameway/dev-backend/testing/assertRefusal';
+import { createRideFixture } from '@sameway/dev-backend/testing/rideFixture';
 import { startTestServer, type TestServer } from '@sameway/dev-backend/testing/startTestServer';
 import { createUniquePhone, TEST_VEHICLE, type TestUser } from '@sameway/dev-backend/testing/testUsers';
 import { createJpegBody } from './createImage';
-import { acceptRide, goOnline, requestRide } from './rideSteps';
 
 let server: TestServer;
 before(async () => (server = await startTestServer({ env: { SUPPORT_URL: 'mailto:help@sameway.test' } })));
@@ -36,8 +36,7 @@ describe('the profile', () => {
   });
 
   test('sets a driver offline when the role changes', async () => {
-    const driver = await server.createDriver();
-    await goOnline(server, driver);
+    const driver = await createRideFixture(server).addOnlineDriver();
 
     await driver.call('updateProfile', { body: { role: 'rider' } });
 
@@ -46,7 +45,7 @@ describe('the profile', () => {
 
   test('refuses a role change to a rider who is searching, and saves nothing', async () => {
     const rider = await server.createRider({ displayName: 'Before' });
-    const ride = await requestRide(rider);
+    const ride = await createRideFixture(server).requestRide(rider);
 
     await assertRefusal(
       rider.call('updateProfile', { body: { role: 'driver', displayName: 'After' } }),
@@ -58,7 +57,7 @@ describe('the profile', () => {
   });
 
   test('accepts a new name with the unchanged role during a ride', async () => {
-    const { driver } = await acceptRide(server);
+    const { driver } = await createRideFixture(server).createRide('accepted');
 
     const user = await driver.call('updateProfile', { body: { role: 'driver', displayName: 'Renamed' } });
 
@@ -77,8 +76,7 @@ describe('the vehicle', () => {
   });
 
   test('sets the driver offline when it changes', async () => {
-    const driver = await server.createDriver();
-    await goOnline(server, driver);
+    const driver = await createRideFixture(server).addOnlineDriver();
 
     await driver.call('saveVehicle', { body: { ...TEST_VEHICLE, class: 'xl' } });
 
@@ -86,8 +84,7 @@ describe('the vehicle', () => {
   });
 
   test('keeps the driver online when it is saved unchanged', async () => {
-    const driver = await server.createDriver();
-    await goOnline(server, driver);
+    const driver = await createRideFixture(server).addOnlineDriver();
 
     await driver.call('saveVehicle', { body: TEST_VEHICLE });
 
@@ -96,7 +93,7 @@ describe('the vehicle', () => {
   });
 
   test('cannot change during a ride', async () => {
-    const { driver } = await acceptRide(server);
+    const { driver } = await createRideFixture(server).createRide('accepted');
 
     await assertRefusal(
       driver.call('saveVehicle', { body: { ...TEST_VEHICLE, plate: 'NEW 1' } }),

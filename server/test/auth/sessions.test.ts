@@ -3,10 +3,10 @@ import { after, before, describe, test } from 'node:test';
 import { sendRouteRequest } from '@sameway/dev-backend/api/apiClient';
 import { createSocket, openSocket } from '@sameway/dev-backend/api/socketClient';
 import { assertRefusal } from '@sameway/dev-backend/testing/assertRefusal';
+import { createRideFixture } from '@sameway/dev-backend/testing/rideFixture';
 import { startTestServer, type TestServer } from '@sameway/dev-backend/testing/startTestServer';
 import type { TestUser } from '@sameway/dev-backend/testing/testUsers';
 import { ACCESS_TOKEN_LIFETIME_MS, SESSION_IDLE_TIMEOUT_MS } from '../../src/core/auth/sessions';
-import { acceptRide, goOnline } from '../accounts/rideSteps';
 
 let server: TestServer;
 let otherServer: TestServer;
@@ -158,8 +158,7 @@ describe('signing out', () => {
   });
 
   test('sets a driver offline', async () => {
-    const driver = await server.createDriver();
-    await goOnline(server, driver);
+    const driver = await createRideFixture(server).addOnlineDriver();
 
     await signOut(driver);
 
@@ -167,7 +166,7 @@ describe('signing out', () => {
   });
 
   test('is refused to a driver during a ride', async () => {
-    const { driver } = await acceptRide(server);
+    const { driver } = await createRideFixture(server).createRide('accepted');
 
     await assertRefusal(signOut(driver), 'ride_active');
 

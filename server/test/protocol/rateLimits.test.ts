@@ -3,6 +3,7 @@ import { test, type TestContext } from 'node:test';
 import { sendRouteRequest } from '@sameway/dev-backend/api/apiClient';
 import { UNLIMITED_RATE_LIMITS } from '@sameway/dev-backend/standIns/unlimitedRateLimits';
 import { assertRefusal } from '@sameway/dev-backend/testing/assertRefusal';
+import { createRideFixture, PICKUP } from '@sameway/dev-backend/testing/rideFixture';
 import {
   startTestServer,
   type TestServer,
@@ -10,7 +11,6 @@ import {
 } from '@sameway/dev-backend/testing/startTestServer';
 import { createUniquePhone } from '@sameway/dev-backend/testing/testUsers';
 import { DEFAULT_RATE_LIMITS, type RateLimitName } from '../../src/adapters/rateLimit/rateLimits';
-import { acceptRide, PICKUP } from '../accounts/rideSteps';
 
 // Limiters follow the system clock, so the window outlasts any test.
 const createLimits = (name: RateLimitName, points: number) => ({
@@ -123,9 +123,10 @@ test("one user's requests do not use up the limit of another behind the same add
 
 test('chat flooding is refused across sockets, and positions still get through', async (context) => {
   const server = await startServer(context, { rateLimits: createLimits('chatMessagesPerUser', 1) });
-  const { ride, driver, driverSocket } = await acceptRide(server);
+  const { params, driver } = await createRideFixture(server).createRide('accepted');
+  const ride = await driver.call('getRide', { params });
   const message = { rideId: ride.id, assignmentId: ride.assignmentId!, text: 'Hello' };
-  await driverSocket.emit('chat:send', { ...message, clientId: 'first' });
+  await driver.socket.emit('chat:send', { ...message, clientId: 'first' });
   const secondSocket = await driver.connect();
 
   await assertRefusal(secondSocket.emit('chat:send', { ...message, clientId: 'second' }), 'rate_limited');

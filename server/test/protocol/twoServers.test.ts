@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { startDatabaseProxy, type DatabaseProxy } from '@sameway/dev-backend/testing/databaseProxy';
 import { assertRefusal } from '@sameway/dev-backend/testing/assertRefusal';
+import { createRideFixture, DROPOFF } from '@sameway/dev-backend/testing/rideFixture';
 import { startTestServer, type TestServer } from '@sameway/dev-backend/testing/startTestServer';
 import type { TestUser } from '@sameway/dev-backend/testing/testUsers';
 import type { PushSender } from '../../src/ports/PushSender';
-import { acceptRide, DROPOFF } from '../accounts/rideSteps';
 
 let server: TestServer;
 let remoteServer: TestServer;
@@ -69,23 +69,23 @@ describe('an event', () => {
 
 describe('a share viewer on the other server', () => {
   const createSharedRide = async () => {
-    const acceptedRide = await acceptRide(server);
+    const acceptedRide = await createRideFixture(server).createRide('accepted');
     const { token } = await acceptedRide.rider.call('createShareLink', {
-      params: { id: acceptedRide.ride.id },
+      params: acceptedRide.params,
       body: {},
     });
     return { ...acceptedRide, token };
   };
 
   test("receives the trip, then the driver's positions", async () => {
-    const { token, driverSocket } = await createSharedRide();
+    const { token, driver } = await createSharedRide();
     const viewer = await remoteServer.connectShareViewer(token);
     assert.equal((await viewer.waitForEvent('share:trip')).status, 'accepted');
     server.time.advance(5_000);
 
-    await driverSocket.emit('presence:update', DROPOFF);
+    await driver.socket.emit('presence:update', DROPOFF);
 
-    assert.equal((await viewer.waitForEvent('share:position')).lng, DROPOFF.lng);
+    assert.equal((await viewer.waitForEvent('share:position')).lat, DROPOFF.lat);
   });
 
   test('is told that the trip has ended, and disconnected, when the link is revoked', async () => {

@@ -1,19 +1,24 @@
 import type { ClientEventName, ClientEventPayload, RouteName, RouteRequest } from '@sameway/contracts';
+import {
+  createRideFixture,
+  DROPOFF,
+  PICKUP,
+  type FixtureRide,
+} from '@sameway/dev-backend/testing/rideFixture';
 import type { TestServer } from '@sameway/dev-backend/testing/startTestServer';
 import { createUniquePhone, TEST_VEHICLE } from '@sameway/dev-backend/testing/testUsers';
 import { createJpegBody } from '../accounts/createImage';
-import { acceptRide, DROPOFF, PICKUP, type AcceptedRide } from '../accounts/rideSteps';
 
-export type ValidRequests = AcceptedRide & {
+export type ValidRequests = FixtureRide & {
   routes: { [Name in RouteName]: RouteRequest<Name> };
   events: { [Name in ClientEventName]: ClientEventPayload<Name> };
 };
 
 /** A request that passes validation for every route and event, naming the resources of one accepted ride. */
 export const createValidRequests = async (server: TestServer): Promise<ValidRequests> => {
-  const acceptedRide = await acceptRide(server);
-  const { ride, rider, driverSocket } = acceptedRide;
-  const params = { id: ride.id };
+  const acceptedRide = await createRideFixture(server).createRide('accepted');
+  const { params, rider, driver } = acceptedRide;
+  const ride = await rider.call('getRide', { params });
   const contact = { name: 'Mum', phone: createUniquePhone() };
   const address = { kind: 'other' as const, name: 'Gym', address: ride.dropoff };
   const codeAttempt = { phone: createUniquePhone(), code: '123456' };
@@ -26,7 +31,7 @@ export const createValidRequests = async (server: TestServer): Promise<ValidRequ
   const { id: contactId } = await rider.call('addTrustedContact', { body: contact });
   const { id: addressId } = await rider.call('addSavedAddress', { body: address });
   const { token } = await rider.call('createShareLink', { params, body: {} });
-  const { id: offerId } = await driverSocket.waitForEvent('offer:new');
+  const { id: offerId } = await driver.socket.waitForEvent('offer:new');
 
   return {
     ...acceptedRide,

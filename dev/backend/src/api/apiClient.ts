@@ -28,6 +28,9 @@ export type UntypedRequest = {
 export const toApiError = ({ code, message, ...details }: ErrorBody): ApiError =>
   new ApiError(code, message, details);
 
+export const isUnauthenticated = (error: unknown): boolean =>
+  error instanceof ApiError && error.code === 'unauthenticated';
+
 /** Sends one request without type checks or a retry. */
 export const sendRouteRequest = (
   baseUrl: string,
@@ -83,8 +86,7 @@ export const createApiClient = (baseUrl: string, initialTokens?: TokenPair): Api
     try {
       return await callOnce(name, request);
     } catch (error) {
-      if (tokens === undefined || !(error instanceof ApiError) || error.code !== 'unauthenticated')
-        throw error;
+      if (tokens === undefined || !isUnauthenticated(error)) throw error;
       await refreshTokens();
       return callOnce(name, request);
     }

@@ -8,7 +8,7 @@ import type {
   ServerToClientEvents,
 } from '@sameway/contracts';
 import { io, type ManagerOptions, type Socket } from 'socket.io-client';
-import { toApiError, type ApiClient } from './apiClient';
+import { isUnauthenticated, toApiError, type ApiClient } from './apiClient';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const HANDSHAKE_RETRY_MS = 1_000;
@@ -62,8 +62,8 @@ export const openUserSocket = async (client: ApiClient, socket: Socket): Promise
     if (!isClosed) socket.connect();
   };
 
-  await openSocket(socket).catch(async (error: Error & { code?: string }) => {
-    if (error.code !== 'unauthenticated') throw error;
+  await openSocket(socket).catch(async (error: unknown) => {
+    if (!isUnauthenticated(error)) throw error;
     await client.refreshTokens();
     await openSocket(socket);
   });

@@ -35,9 +35,11 @@ export type ApiRouterDependencies = {
   logger: Logger;
 };
 
-const runParser = (parser: typeof jsonParser, request: Request, response: Response): Promise<unknown> =>
+const runParser = (parser: RequestHandler, request: Request, response: Response): Promise<unknown> =>
   new Promise((resolve, reject) =>
-    parser(request, response, (error?: Error) => (error ? reject(error) : resolve(request.body))),
+    parser(request, response, (error?: unknown) =>
+      error instanceof Error ? reject(error) : resolve(request.body),
+    ),
   );
 
 const readBody = async (route: RouteDefinition, request: Request, response: Response): Promise<unknown> => {
