@@ -11,9 +11,8 @@ export const TextInput = ({ className, ...inputProps }: TextInputProps): ReactEl
   return (
     <NativeTextInput
       maxFontSizeMultiplier={2}
-      placeholderTextColor={colors.muted}
       selectionColor={colors.primary}
-      className={clsx('min-w-0 font-medium text-input text-foreground', className)}
+      className={clsx('min-w-0 font-medium text-input text-foreground placeholder:text-muted', className)}
       {...inputProps}
     />
   );
