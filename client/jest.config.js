@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
   'lucide-react-native',
   '@gorhom',
+  '@iconify-icons',
   '@shopify/flash-list',
 ];
 

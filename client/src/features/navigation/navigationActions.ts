@@ -13,6 +13,16 @@ export const recordStackState = (state: StackState): void => {
   stack = state;
 };
 
+/** The router applies actions on its next render, and a second action before then must see the first. */
+const expectRoutes = (routes: StackState['routes']): void => {
+  stack = { ...stack, routes };
+};
+
+const pushRideScreen = (rideId: string, screenName: string): void => {
+  router.push(screenName === 'index' ? `/ride/${rideId}` : `/ride/${rideId}/${screenName}`);
+  expectRoutes([...stack.routes, { name: `ride/[id]/${screenName}`, params: { id: rideId } }]);
+};
+
 const findRideRouteIndex = (rideId: string, screenName: string): number =>
   stack.routes.findIndex((route) => route.name === `ride/[id]/${screenName}` && route.params?.id === rideId);
 
@@ -22,6 +32,7 @@ const returnToRideScreen = (rideId: string, screenName: string): boolean => {
   if (routeIndex === -1) return false;
   const coveringRouteCount = stack.routes.length - 1 - routeIndex;
   if (coveringRouteCount > 0) router.dismiss(coveringRouteCount);
+  expectRoutes(stack.routes.slice(0, routeIndex + 1));
   return true;
 };
 
@@ -31,6 +42,7 @@ export const isRideOpen = (rideId: string): boolean =>
 export const goHome = (): void => {
   if (stack.routes.length > 1) router.dismissTo('/');
   else router.navigate('/');
+  expectRoutes([{ name: '(tabs)' }]);
 };
 
 /** Without history, as after a deep link, opens the start screen. */
@@ -43,17 +55,17 @@ export const goBack = (): void => {
 export const openRide = (rideId: string): void => {
   if (returnToRideScreen(rideId, 'index')) return;
   goHome();
-  router.push(`/ride/${rideId}`);
+  pushRideScreen(rideId, 'index');
 };
 
 export const openRideChat = (rideId: string): void => {
   if (returnToRideScreen(rideId, 'chat')) return;
   openRide(rideId);
-  router.push(`/ride/${rideId}/chat`);
+  pushRideScreen(rideId, 'chat');
 };
 
 export const openRideCompletion = (rideId: string): void => {
   if (returnToRideScreen(rideId, 'complete')) return;
   goHome();
-  router.push(`/ride/${rideId}/complete`);
+  pushRideScreen(rideId, 'complete');
 };

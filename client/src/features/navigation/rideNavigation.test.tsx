@@ -46,14 +46,14 @@ test('stays on the tabs when the status changes after the user left the ride', a
   await act(async () => app.server.sendRide(buildRide({ status: 'arrived' })));
 
   expect(app.getPath()).toBe('/');
-  expect(screen.getByLabelText('Ride in progress: Daniel has arrived')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Ride in progress: Daniel has arrived')).toBeOnTheScreen();
 });
 
 test('leads back to the ride from the bar above the tabs', async () => {
   const app = await renderApp({ state: { activeRide } });
   await act(async () => goBack());
 
-  await act(async () => fireEvent.press(screen.getByLabelText(/^Ride in progress/)));
+  fireEvent.press(await screen.findByLabelText(/^Ride in progress/));
 
   expect(app.getPath()).toBe(RIDE_PATH);
 });
@@ -96,7 +96,7 @@ test('reminds a driver on the tabs of a payment to confirm', async () => {
 
   await act(async () => goHome());
 
-  expect(screen.getByLabelText('Confirm payment: Maya')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Confirm payment: Maya')).toBeOnTheScreen();
 });
 
 test('shows a driver on the tabs that the rider has cancelled', async () => {
