@@ -14,6 +14,10 @@ const findChromium = (): string => {
 
 export const LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: findChromium(),
-  // The map needs WebGL, which runs in software on a machine without a GPU.
-  args: ['--enable-unsafe-swiftshader'],
+  args: [
+    // The map needs WebGL, which runs in software on a machine without a GPU.
+    '--enable-unsafe-swiftshader',
+    // Hinting rounds glyph widths to whole pixels, which a phone does not.
+    '--font-render-hinting=none',
+  ],
 };

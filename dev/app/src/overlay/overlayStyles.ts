@@ -11,5 +11,6 @@ export const overlayStyles = StyleSheet.create({
   },
   caption: { color: '#9fadc2', fontFamily: fontFamilies.semibold, fontSize: 12 },
   text: { color: '#f8fafc', fontFamily: fontFamilies.medium, fontSize: 15 },
+  button: { minHeight: 44, justifyContent: 'center', paddingHorizontal: 12 },
   buttonLabel: { color: '#4ade80', fontFamily: fontFamilies.bold, fontSize: 13 },
 });
