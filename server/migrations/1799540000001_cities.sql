@@ -6,9 +6,10 @@ CREATE EXTENSION IF NOT EXISTS postgis;
 CREATE FUNCTION is_valid_service_area(polygon jsonb) RETURNS boolean
 LANGUAGE plpgsql IMMUTABLE SET search_path FROM CURRENT AS $$
 DECLARE
-  area geometry := ST_GeomFromGeoJSON(polygon);
+  area geometry;
   coordinate_depth integer := CASE polygon ->> 'type' WHEN 'Polygon' THEN 3 WHEN 'MultiPolygon' THEN 4 END;
 BEGIN
+  area := ST_GeomFromGeoJSON(polygon);
   RETURN coalesce(
     NOT jsonb_path_exists(
       polygon -> 'coordinates',

@@ -1,4 +1,4 @@
-import { decodePolyline, measureDistanceKm, measureHeading, type Coordinates } from '@sameway/contracts';
+import { decodePolyline, measureDistanceKm, type Coordinates } from '@sameway/contracts';
 import type { CityRecord } from '../../ports/CityRepository';
 import type { MatchedTrace, RoutingService } from '../../ports/RoutingService';
 import { measurePathKm } from '../cities/measurePathKm';
@@ -70,7 +70,10 @@ const measureSection = async (
   return joinLegs(legs);
 };
 
-/** Routes between the matched ends, because a raw fix may be nearer to the opposite carriageway. */
+/**
+ * Routes between the matched ends, because a raw fix may be nearer to the opposite carriageway.
+ * The route has no origin heading: the car may have turned at the junction where the signal ended.
+ */
 const bridgeGap = async (
   routing: RoutingService,
   city: CityRecord,
@@ -78,11 +81,7 @@ const bridgeGap = async (
 ): Promise<MatchedTrace> => {
   const origin = before.points.at(-1) ?? before.lastFix;
   const destination = after.points[0] ?? after.firstFix;
-  const approach = before.points.findLast((point) => measureDistanceKm(point, origin) > 0);
-  const heading = approach ? measureHeading(approach, origin) : null;
-  const route = await routing
-    .findRoute({ city, origin: { ...origin, heading }, destination, priority: 'ride' })
-    .catch(() => null);
+  const route = await routing.findRoute({ city, origin, destination, priority: 'ride' }).catch(() => null);
   return route && isReachable(before.lastFix, after.firstFix, route.distanceKm * 1000)
     ? { distanceKm: route.distanceKm, points: decodePolyline(route.polyline) }
     : toUnmatchedLeg([origin, destination]);
