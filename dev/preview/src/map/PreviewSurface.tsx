@@ -66,7 +66,7 @@ export const PreviewSurface = ({
     createdMap.once('style.load', () => {
       const { center, zoom } = createdMap.getStyle();
       // Until a screen supplies bounds, the map shows the city instead of an empty world.
-      if (!hasFramedRef.current) createdMap.jumpTo({ center: center as [number, number], zoom });
+      if (!hasFramedRef.current) createdMap.jumpTo({ center, zoom });
     });
     createdMap.on('dataloading', () => {
       setIsIdle(false);

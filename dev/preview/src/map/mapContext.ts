@@ -10,7 +10,7 @@ export const useMap = (): MapLibreMap => {
   return map;
 };
 
-export type ProjectPosition = (position: Coordinates) => { x: number; y: number };
+type ProjectPosition = (position: Coordinates) => { x: number; y: number };
 
 /** Calls `draw` after each render and on each camera frame. Overlays are DOM, so they never repaint the canvas. */
 export const useOverlayDrawing = (draw: (project: ProjectPosition) => void): void => {
@@ -20,6 +20,9 @@ export const useOverlayDrawing = (draw: (project: ProjectPosition) => void): voi
       draw((position) => map.project(toGeoJsonPosition(position)));
     };
     redraw();
-    return map.on('move', redraw).unsubscribe;
+    map.on('move', redraw);
+    return () => {
+      map.off('move', redraw);
+    };
   });
 };

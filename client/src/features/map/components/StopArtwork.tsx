@@ -17,8 +17,7 @@ export const StopArtwork = ({ kind, size }: { kind: StopKind; size: number }): R
       ) : (
         <>
           <Rect
-            x={2}
-            y={2}
+            transform="translate(2 2)"
             width={18}
             height={18}
             rx={5}
@@ -26,7 +25,7 @@ export const StopArtwork = ({ kind, size }: { kind: StopKind; size: number }): R
             stroke={colors.white}
             strokeWidth={2.5}
           />
-          <Rect x={8} y={8} width={6} height={6} rx={1} fill={colors.white} />
+          <Rect transform="translate(8 8)" width={6} height={6} rx={1} fill={colors.white} />
         </>
       )}
     </Svg>
