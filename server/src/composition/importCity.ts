@@ -109,7 +109,7 @@ export const importCity = async (
   const removeTiles = (version: string): Promise<void> =>
     rm(getTileDirectory(cityDataDirectory, version), { recursive: true, force: true });
 
-  let isCommitSent = false;
+  const commit = { isSent: false };
   try {
     startStep('Building routing tiles');
     await buildTiles({ filePath, tileDirectory: getTileDirectory(cityDataDirectory, dataVersion), signal });
@@ -127,13 +127,13 @@ export const importCity = async (
     const { cityId, deletedDataVersions } = await runSqlTransaction(pool, async (transaction) => {
       const result = await saveCityImport(transaction, cityImport);
       signal?.throwIfAborted();
-      isCommitSent = true;
+      commit.isSent = true;
       return result;
     });
     await Promise.all(deletedDataVersions.map(removeTiles));
     return { cityId, dataVersion, isNewCity: existingCity === null };
   } finally {
     // A COMMIT whose response is lost may have succeeded, and then the city needs these tiles.
-    if (!isCommitSent) await removeTiles(dataVersion);
+    if (!commit.isSent) await removeTiles(dataVersion);
   }
 };

@@ -28,7 +28,7 @@ export type GeocodingData = {
 /** Satisfied by a feature that has one of `terms`, or a term that starts with one of `prefixes`. */
 export type TermCondition = { terms: string[]; prefixes: string[] };
 
-export type FeatureQuery = {
+type FeatureQuery = {
   /** A feature matches a filter when it satisfies all of the filter's conditions. */
   filters: TermCondition[][];
   origin: Coordinates;

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@sameway/contracts';
 
-export type CoordinateIndex = {
+type CoordinateIndex = {
   /** Ids must be added in ascending order, as they are in a sorted OSM file. */
   add: (id: number, point: Coordinates) => void;
   find: (id: number) => Coordinates | undefined;

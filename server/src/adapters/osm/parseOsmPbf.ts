@@ -33,8 +33,8 @@ const toOsmElement = (element: PbfElement): OsmElement => {
 };
 
 export const parseOsmPbf = async function* (chunks: AsyncIterable<Buffer>): AsyncGenerator<OsmElement[]> {
-  const blocks: AsyncIterable<(PbfElement | PbfHeader)[]> = Readable.from(chunks).compose(
-    new ErrorForwardingTransform(),
-  );
+  const blocks = Readable.from(chunks).compose(new ErrorForwardingTransform()) as AsyncIterable<
+    (PbfElement | PbfHeader)[]
+  >;
   for await (const block of blocks) yield block.filter((item) => item.type !== undefined).map(toOsmElement);
 };

@@ -2,7 +2,7 @@ import type { Coordinates } from '@sameway/contracts';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
-export type NearestFinder<Item> = (point: Coordinates, maxDistanceKm?: number) => Item | undefined;
+type NearestFinder<Item> = (point: Coordinates, maxDistanceKm?: number) => Item | undefined;
 
 export const createNearestFinder = <Item extends Coordinates>(items: Item[]): NearestFinder<Item> => {
   const index = new KDBush(items.length);

@@ -1,7 +1,7 @@
 import { joinHouseNumber, splitWords } from './normalizeText';
 
 /** One reading of a query: "Highway 1" is a name, or number 1 of a street called "Highway". */
-export type Interpretation = { words: string[]; houseNumber: string | null };
+type Interpretation = { words: string[]; houseNumber: string | null };
 
 const MAX_WORD_COUNT = 12;
 const MAX_INTERPRETATION_COUNT = 5;

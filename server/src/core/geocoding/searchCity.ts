@@ -6,7 +6,7 @@ import { STREET_TERM, toContextTerm } from './searchTerms';
 import { listSynonyms } from './synonyms';
 import { findCorrections, type VocabularyIndex } from './typos';
 
-export type RankedResult = { result: GeocodingResult; cost: number };
+type RankedResult = { result: GeocodingResult; cost: number };
 
 type CitySearch = { dataVersion: string; vocabulary: VocabularyIndex; query: string; origin: Coordinates };
 type RankedFeature = { result: GeocodingFeature; cost: number };
