@@ -24,7 +24,8 @@ module.exports = {
   // Each weight is a separate font file, so `font-bold` selects a family instead of a weight.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { ...colorClasses, transparent: 'transparent' },
+    // Tailwind's reset colours empty inputs with gray.400, whose default has too little contrast.
+    colors: { ...colorClasses, transparent: 'transparent', gray: { 400: colorClasses.muted } },
     fontSize: {
       display: ['40px', { lineHeight: '48px', letterSpacing: '-1.2px' }],
       title: ['30px', { lineHeight: '38px', letterSpacing: '-0.8px' }],

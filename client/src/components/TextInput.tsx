@@ -11,8 +11,9 @@ export const TextInput = ({ className, ...inputProps }: TextInputProps): ReactEl
   return (
     <NativeTextInput
       maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.muted}
       selectionColor={colors.primary}
-      className={clsx('min-w-0 font-medium text-input text-foreground placeholder:text-muted', className)}
+      className={clsx('min-w-0 font-medium text-input text-foreground', className)}
       {...inputProps}
     />
   );
