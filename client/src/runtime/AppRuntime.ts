@@ -1,6 +1,7 @@
 import type { CallRoute } from '@sameway/contracts';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Connectivity } from '../features/connectivity/createConnectivity';
+import type { TransitionQueue } from '../features/driver/state/createTransitionQueue';
 import type { RideState } from '../features/ride/createRideState';
 import type { LocationPrompt } from '../features/session/createLocationPrompt';
 import type { Session } from '../features/session/createSession';
@@ -27,4 +28,5 @@ export type AppRuntime = CoreRuntime & {
   services: Services;
   push: PushService;
   locationPrompt: LocationPrompt;
+  transitionQueue: TransitionQueue;
 };

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { createNetworkTransport } from '../adapters/network/createNetworkTransport';
+import { createTransitionQueue } from '../features/driver/state/createTransitionQueue';
 import { createLocationPrompt } from '../features/session/createLocationPrompt';
 import type { Services } from '../ports/Services';
 import type { AppRuntime } from './AppRuntime';
@@ -26,7 +27,9 @@ export const createAppRuntime = (
     services,
     push: services.createPushService(core.realtime),
     locationPrompt: createLocationPrompt(services),
+    transitionQueue: createTransitionQueue(core, services.storage),
     stop: () => {
+      runtime.transitionQueue.stop();
       for (const stopService of serviceStoppers) stopService();
       stopWatchingNetwork();
       appStateSubscription.remove();

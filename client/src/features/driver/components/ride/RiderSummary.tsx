@@ -1,0 +1,30 @@
+import type { Ride } from '@sameway/contracts';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../../../components/Avatar';
+import { RatingLabel } from '../../../../components/RatingLabel';
+import { Text } from '../../../../components/Text';
+import { formatFareRange } from '../../../../format/money';
+
+/** The rider with the fare and the means of payment. It fills the free width of a row. */
+export const RiderSummary = ({ ride }: { ride: Ride }): ReactElement => {
+  const { displayName, photoUrl, ratingAvg, ratingCount } = ride.rider;
+  const fareRange = formatFareRange(ride.fareLow, ride.fareHigh, ride.currency);
+
+  return (
+    <View className="flex-1 flex-row items-center gap-3">
+      <Avatar name={displayName} photoUrl={photoUrl} size={48} />
+      <View className="flex-1">
+        <Text weight="bold" numberOfLines={1}>
+          {displayName}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <RatingLabel ratingAvg={ratingAvg} ratingCount={ratingCount} />
+          <Text variant="caption" tone="muted">
+            {`${fareRange} · ${ride.paymentMethod.type === 'cash' ? 'Cash' : 'Card'}`}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+};
