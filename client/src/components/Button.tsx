@@ -22,6 +22,8 @@ const SIZES = {
 export type ButtonAction = { label: string; onPress: () => void };
 
 type ButtonProps = ButtonAction & {
+  /** Replaces `label` for screen readers, where several buttons have the same one. */
+  accessibilityLabel?: string;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
   icon?: LucideIcon;
@@ -33,6 +35,7 @@ type ButtonProps = ButtonAction & {
 export const Button = ({
   label,
   onPress,
+  accessibilityLabel = label,
   variant = 'primary',
   size = 'regular',
   icon,
@@ -45,7 +48,7 @@ export const Button = ({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => {

@@ -10,6 +10,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../runtime/runtimeContext';
 import { EmergencyLocation } from './EmergencyLocation';
+import { TripFact } from './TripFact';
 import { VehicleIdentity } from './VehicleIdentity';
 
 const CallButton = ({ emergencyNumber }: { emergencyNumber: string }): ReactElement => {
@@ -64,12 +65,7 @@ export const EmergencySheet = ({ ride, isOpen, onClose }: EmergencySheetProps): 
         {otherParty && (
           <>
             <Divider />
-            <View accessible className="flex-row justify-between gap-3">
-              <Text tone="muted">{isRider ? 'Driver' : 'Rider'}</Text>
-              <Text weight="bold" className="shrink text-right">
-                {otherParty.displayName}
-              </Text>
-            </View>
+            <TripFact label={isRider ? 'Driver' : 'Rider'} value={otherParty.displayName} />
           </>
         )}
       </Card>

@@ -1,0 +1,1 @@
+export { ShareTripScreen as default } from '../../../src/features/sharing/screens/ShareTripScreen';

@@ -1,0 +1,72 @@
+import { isAwaitingPickup, type Ride } from '@sameway/contracts';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Siren from 'lucide-react-native/icons/siren';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { LocationBanner } from '../../location/components/LocationBanner';
+import { MapScreen } from '../../map/MapScreen';
+import { MapTopRow } from '../../map/MapTopRow';
+import { goHome } from '../../navigation/navigationActions';
+import { ActiveRideLayers } from '../components/ActiveRideLayers';
+import { DriverCard } from '../components/DriverCard';
+import { EmergencySheet } from '../components/EmergencySheet';
+import { PickupPin } from '../components/PickupPin';
+import { RideActions } from '../components/RideActions';
+import { RideNotice } from '../components/RideNotice';
+import { RideStatusHeader } from '../components/RideStatusHeader';
+import { TripDetailsSheet } from '../components/TripDetailsSheet';
+import { useScreenAwake } from '../hooks/useScreenAwake';
+
+/** The rider's screen from `accepted` to `in_progress`. Only its leaf components subscribe to positions. */
+export const ActiveRideScreen = ({ ride }: { ride: Ride }): ReactElement => {
+  const [openSheet, setOpenSheet] = useState<'emergency' | 'details' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  useScreenAwake();
+
+  return (
+    <>
+      <MapScreen
+        cameraKey={`${ride.assignmentId}:${ride.status}`}
+        layers={<ActiveRideLayers ride={ride} />}
+        top={
+          <>
+            <MapTopRow
+              start={<IconButton icon={ArrowLeft} label="Back" variant="floating" onPress={goHome} />}
+              end={
+                <Chip
+                  label="Emergency"
+                  icon={Siren}
+                  tone="danger"
+                  isFloating
+                  onPress={() => setOpenSheet('emergency')}
+                />
+              }
+            />
+            <LocationBanner isInRide isFloating />
+          </>
+        }
+        floatingButtons={
+          <IconButton
+            icon={ReceiptText}
+            label="Trip details"
+            variant="floating"
+            onPress={() => setOpenSheet('details')}
+          />
+        }
+        footer={<RideActions ride={ride} />}
+      >
+        <View className="gap-3.5">
+          <RideStatusHeader ride={ride} />
+          <RideNotice ride={ride} />
+          <DriverCard ride={ride} />
+          {isAwaitingPickup(ride.status) && <PickupPin ride={ride} />}
+        </View>
+      </MapScreen>
+      <EmergencySheet ride={ride} isOpen={openSheet === 'emergency'} onClose={closeSheet} />
+      <TripDetailsSheet ride={ride} isOpen={openSheet === 'details'} onClose={closeSheet} />
+    </>
+  );
+};

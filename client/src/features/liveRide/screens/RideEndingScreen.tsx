@@ -1,0 +1,94 @@
+import type { Ride } from '@sameway/contracts';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { formatMoney } from '../../../format/money';
+import { goHome } from '../../navigation/navigationActions';
+import { useRideAgain } from '../../request/hooks/useRideAgain';
+import { useAvailability } from '../../ride/rideQueries';
+import { EndingArtwork } from '../components/EndingArtwork';
+import { TripCard } from '../components/TripCard';
+import { TripFact } from '../components/TripFact';
+import { describeEnding } from '../core/rideEnding';
+
+const EndingActions = ({ ride }: { ride: Ride }): ReactElement => {
+  const isOnline = useAvailability()?.online === true;
+  const rideAgain = useRideAgain();
+  const doneButton = <Button label="Done" variant="secondary" onPress={goHome} />;
+
+  if (ride.status === 'completed') {
+    return (
+      <>
+        <Button label="View ride" onPress={() => router.replace(`/ride/${ride.id}/detail`)} />
+        {doneButton}
+      </>
+    );
+  }
+  if (ride.viewerRole === 'driver') {
+    return (
+      <>
+        {isOnline && (
+          <Text variant="caption" tone="muted" className="text-center">
+            You’re still online and can get new requests.
+          </Text>
+        )}
+        <Button label="Back to driving" size="large" onPress={goHome} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button label="Request again" onPress={() => rideAgain(ride)} />
+      {doneButton}
+    </>
+  );
+};
+
+const Charge = ({ ride: { payment, viewerRole } }: { ride: Ride }): ReactElement => {
+  if (payment === null) return <TripFact label="Cancellation fee" value="No fee" />;
+  const isFee = payment.kind === 'cancellation_fee';
+  return (
+    <View className="gap-1">
+      <TripFact
+        label={isFee ? 'Cancellation fee' : 'Fare'}
+        value={formatMoney(payment.amount, payment.currency)}
+      />
+      {isFee && payment.status === 'pending' && (
+        <Text variant="caption" tone="muted">
+          {viewerRole === 'rider'
+            ? 'Nothing has been charged yet. The fee is listed under Payment until it’s settled.'
+            : 'The fee is pending until it’s settled. You don’t need to collect it.'}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+/** A cancelled ride for either role, or a completed ride that was opened again later. */
+export const RideEndingScreen = ({ ride }: { ride: Ride }): ReactElement => {
+  const { title, message } = describeEnding(ride);
+  useAnnouncement(`${title}. ${message}`);
+
+  return (
+    <Screen header="none" contentClassName="justify-center gap-6" footer={<EndingActions ride={ride} />}>
+      <View className="items-center gap-5 pt-4">
+        <EndingArtwork ride={ride} />
+        <View className="gap-1.5">
+          <Text role="heading" variant="title" className="text-center">
+            {title}
+          </Text>
+          <Text tone="muted" className="text-center">
+            {message}
+          </Text>
+        </View>
+      </View>
+      <TripCard ride={ride}>
+        <Charge ride={ride} />
+      </TripCard>
+    </Screen>
+  );
+};
