@@ -19,7 +19,7 @@ export const MAIN_ROUTES = [
   'settings/about',
 ];
 
-export const MODAL_ROUTES = ['(modals)/address-search', '(modals)/pick-on-map'];
+export const MODAL_ROUTES = ['(modals)/address-search', '(modals)/choose-address', '(modals)/pick-on-map'];
 
 /** Open during onboarding too. */
 export const ACCOUNT_ROUTES = ['settings/phone', 'settings/phone-code'];

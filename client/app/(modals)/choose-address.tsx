@@ -1,0 +1,1 @@
+export { ChooseAddressScreen as default } from '../../src/features/addresses/screens/ChooseAddressScreen';

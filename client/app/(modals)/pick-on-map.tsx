@@ -1,0 +1,1 @@
+export { PickOnMapScreen as default } from '../../src/features/addresses/screens/PickOnMapScreen';

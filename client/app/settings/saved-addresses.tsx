@@ -1,0 +1,1 @@
+export { SavedAddressesScreen as default } from '../../src/features/addresses/screens/SavedAddressesScreen';
