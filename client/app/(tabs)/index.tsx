@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../src/components/Screen';
-
-const Route = (): ReactElement => (
-  <Screen header="tab" title="Home">
-    {null}
-  </Screen>
-);
-
-export default Route;
+export { HomeScreen as default } from '../../src/features/home/HomeScreen';

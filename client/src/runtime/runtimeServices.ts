@@ -1,5 +1,9 @@
 import { startLocationReporting } from '../features/location/startLocationReporting';
+import { startRideDraft } from '../features/request/startRideDraft';
 import type { AppRuntime } from './AppRuntime';
 
 /** Each runs from launch, with or without views, and returns its stop function. */
-export const RUNTIME_SERVICES: ((runtime: AppRuntime) => () => void)[] = [startLocationReporting];
+export const RUNTIME_SERVICES: ((runtime: AppRuntime) => () => void)[] = [
+  startLocationReporting,
+  startRideDraft,
+];

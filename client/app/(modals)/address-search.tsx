@@ -1,0 +1,1 @@
+export { RouteSearchScreen as default } from '../../src/features/request/screens/RouteSearchScreen';

@@ -1,0 +1,1 @@
+export { VehicleOptionsScreen as default } from '../src/features/request/screens/VehicleOptionsScreen';

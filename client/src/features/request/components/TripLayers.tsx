@@ -1,0 +1,44 @@
+import type { Coordinates, QuoteOption, Quote } from '@sameway/contracts';
+import type { ReactElement } from 'react';
+import { formatDuration } from '../../../format/duration';
+import { formatTime } from '../../../format/time';
+import { useServerNow } from '../../connectivity/useServerNow';
+import { useRoutePoints } from '../../map/hooks/useRoutePoints';
+import { MapCamera } from '../../map/layers/MapCamera';
+import { MapStop } from '../../map/layers/MapStop';
+import { NearbyCars } from '../../map/layers/NearbyCars';
+import { RouteLine } from '../../map/layers/RouteLine';
+import { useNearbyDrivers } from '../api/requestQueries';
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+type TripLayersProps = {
+  pickup: Coordinates;
+  dropoff: Coordinates;
+  quote: Quote | undefined;
+  option: QuoteOption | undefined;
+};
+
+export const TripLayers = ({ pickup, dropoff, quote, option }: TripLayersProps): ReactElement => {
+  const route = useRoutePoints(quote?.route ?? null);
+  const nowMs = useServerNow(CLOCK_INTERVAL_MS);
+  const drivers = useNearbyDrivers(pickup).data?.drivers ?? [];
+  const etaMin = option?.etaMin ?? null;
+  const labels =
+    quote && etaMin !== null
+      ? {
+          pickup: formatDuration(etaMin),
+          dropoff: `Arrive ${formatTime(nowMs + (etaMin + quote.durationMin) * 60_000)}`,
+        }
+      : { pickup: 'Pickup', dropoff: 'Drop-off' };
+
+  return (
+    <>
+      <MapCamera points={[pickup, dropoff, ...route]} />
+      {quote && <RouteLine points={route} />}
+      <NearbyCars drivers={drivers.filter((driver) => driver.class === option?.class)} />
+      <MapStop kind="pickup" position={pickup} label={labels.pickup} />
+      <MapStop kind="dropoff" position={dropoff} label={labels.dropoff} />
+    </>
+  );
+};

@@ -1,0 +1,22 @@
+import type { Ride } from '@sameway/contracts';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { StopList } from '../../../components/StopList';
+import { Text } from '../../../components/Text';
+import { VehicleArtwork } from '../../../components/VehicleArtwork';
+import { formatFareRange } from '../../../format/money';
+import { VEHICLE_CLASS_NAMES } from '../../../format/vehicle';
+
+export const TripSummary = ({ ride }: { ride: Ride }): ReactElement => {
+  const fareRange = formatFareRange(ride.fareLow, ride.fareHigh, ride.currency);
+  return (
+    <Card className="flex-row items-center gap-3">
+      <StopList pickup={ride.pickup} dropoff={ride.dropoff} isBold numberOfLines={1} className="flex-1" />
+      <View accessible aria-label={`${VEHICLE_CLASS_NAMES[ride.class]}, ${fareRange}`} className="items-end">
+        <VehicleArtwork vehicleClass={ride.class} width={60} />
+        <Text weight="extrabold">{fareRange}</Text>
+      </View>
+    </Card>
+  );
+};

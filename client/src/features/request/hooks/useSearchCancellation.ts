@@ -1,0 +1,53 @@
+import { ApiError } from '@sameway/contracts';
+import { useEffect, useRef } from 'react';
+import { closeDialog, showDialog } from '../../../components/dialogStore';
+import { showToast } from '../../../components/toastStore';
+import { getErrorMessage } from '../../connectivity/errorMessages';
+import { goHome } from '../../navigation/navigationActions';
+import { useCancelSearch } from '../api/requestQueries';
+
+const ACCEPTED_ERROR_CODES = ['cancellation_fee_changed', 'invalid_ride_status'];
+
+const describeFailure = (error: unknown): string =>
+  error instanceof ApiError && ACCEPTED_ERROR_CODES.includes(error.code)
+    ? 'A driver has already accepted your ride.'
+    : getErrorMessage(error);
+
+/** For a component that is mounted only while the ride is searching. */
+export const useSearchCancellation = (
+  rideId: string,
+): { cancelSearch: () => Promise<void>; isPending: boolean } => {
+  const { mutateAsync, isPending } = useCancelSearch();
+  const isConfirmingRef = useRef(false);
+
+  // When a driver accepts, the rider should see them instead of a question about the search.
+  useEffect(
+    () => () => {
+      if (isConfirmingRef.current) closeDialog(false);
+    },
+    [],
+  );
+
+  const cancelSearch = async (): Promise<void> => {
+    isConfirmingRef.current = true;
+    const isConfirmed = await showDialog({
+      title: 'Cancel your request?',
+      message: 'We’ll stop looking for a driver. You won’t be charged.',
+      confirmLabel: 'Yes, cancel',
+      cancelLabel: 'Keep searching',
+      isDestructive: true,
+    });
+    isConfirmingRef.current = false;
+    if (!isConfirmed) return;
+    // Unlike the callbacks of `mutate`, the promise settles after a status change has unmounted the caller.
+    await mutateAsync(rideId).then(
+      () => {
+        goHome();
+        showToast('Request cancelled. You weren’t charged.');
+      },
+      (error: unknown) => showToast(describeFailure(error), { tone: 'danger', title: 'Not cancelled' }),
+    );
+  };
+
+  return { cancelSearch, isPending };
+};
