@@ -1,8 +1,8 @@
 import { getFirstName, type Ride } from '@sameway/contracts';
 import { useMutation } from '@tanstack/react-query';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { showDialog } from '../../../components/dialogStore';
 import { showToast } from '../../../components/toastStore';
+import { useScopedDialog } from '../../../components/useScopedDialog';
 import { useRuntime } from '../../../runtime/runtimeContext';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 
@@ -10,6 +10,7 @@ type DriverCancellation = { confirmCancellation: () => void; isCancelling: boole
 
 export const useDriverCancellation = (ride: Ride): DriverCancellation => {
   const { api, rides } = useRuntime();
+  const showDialog = useScopedDialog();
   const { mutate, isPending } = useMutation({
     mutationFn: () => api('cancelRide', { params: { id: ride.id }, body: {} }),
     onSuccess: () => rides.resynchronize(),

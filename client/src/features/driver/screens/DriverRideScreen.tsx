@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { MessagePreview } from '../../chat/components/MessagePreview';
 import { EmergencySheet } from '../../liveRide/components/EmergencySheet';
 import { useScreenAwake } from '../../liveRide/hooks/useScreenAwake';
 import { LocationBanner } from '../../location/components/LocationBanner';
@@ -67,6 +68,7 @@ export const DriverRideScreen = ({ ride: serverRide }: { ride: Ride }): ReactEle
               }
             />
             <LocationBanner isFloating isInRide />
+            <MessagePreview ride={serverRide} />
           </>
         }
         layers={<RideLayers ride={ride} isOverview={isOverview} />}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
+import { useUnreadMessageCount } from '../../../chat/hooks/useUnreadMessageCount';
 import { openRideChat } from '../../../navigation/navigationActions';
 import { RiderSummary } from './RiderSummary';
 
@@ -16,6 +17,8 @@ export const RiderRow = ({
   ride: Ride;
   onOptionsPress: () => void;
 }): ReactElement => {
+  const unreadCount = useUnreadMessageCount(ride);
+
   return (
     <View className="flex-row items-center gap-2.5">
       {ride.pickupNote && isAwaitingPickup(ride.status) ? (
@@ -25,7 +28,13 @@ export const RiderRow = ({
       ) : (
         <RiderSummary ride={ride} />
       )}
-      <IconButton icon={MessageCircle} label="Chat" variant="filled" onPress={() => openRideChat(ride.id)} />
+      <IconButton
+        icon={MessageCircle}
+        label={unreadCount > 0 ? `Chat, ${unreadCount} unread` : 'Chat'}
+        badgeCount={unreadCount}
+        variant="filled"
+        onPress={() => openRideChat(ride.id)}
+      />
       <IconButton icon={Ellipsis} label="More options" variant="filled" onPress={onOptionsPress} />
     </View>
   );

@@ -9,7 +9,7 @@ const DOUBLE_TAP_GUARD_MS = 700;
 type StepButtonProps = { ride: Ride; onPinRequired: () => void };
 
 export const StepButton = ({ ride, onPinRequired }: StepButtonProps): ReactElement => {
-  const { label, takeStep } = useRideStep(ride, onPinRequired);
+  const step = useRideStep(ride, onPinRequired);
   const [enabledStatus, setEnabledStatus] = useState(ride.status);
 
   useEffect(() => {
@@ -17,5 +17,5 @@ export const StepButton = ({ ride, onPinRequired }: StepButtonProps): ReactEleme
     return () => clearTimeout(timer);
   }, [ride.status]);
 
-  return <Button label={label} size="large" isDisabled={enabledStatus !== ride.status} onPress={takeStep} />;
+  return <Button {...step} size="large" isDisabled={enabledStatus !== ride.status} />;
 };
