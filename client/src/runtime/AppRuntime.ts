@@ -1,5 +1,6 @@
 import type { CallRoute } from '@sameway/contracts';
 import type { QueryClient } from '@tanstack/react-query';
+import type { Chat } from '../features/chat/startChat';
 import type { Connectivity } from '../features/connectivity/createConnectivity';
 import type { TransitionQueue } from '../features/driver/state/createTransitionQueue';
 import type { RideState } from '../features/ride/createRideState';
@@ -17,6 +18,7 @@ export type CoreRuntime = {
   session: Session;
   connectivity: Connectivity;
   rides: RideState;
+  chat: Chat;
   setHasNetwork: (hasNetwork: boolean) => void;
   setIsForeground: (isForeground: boolean) => void;
   /** Closes the connection and cancels every timer. */

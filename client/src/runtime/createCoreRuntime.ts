@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { startChat } from '../features/chat/startChat';
 import { createConnectivity } from '../features/connectivity/createConnectivity';
 import { createQueryClient } from '../features/connectivity/createQueryClient';
 import { createRideState } from '../features/ride/createRideState';
@@ -20,6 +21,7 @@ export const createCoreRuntime = ({ transport, tokenStorage, storage }: Dependen
   });
   const realtime = transport.createRealtimeClient(credentials);
   const rides = createRideState(api, queryClient);
+  const chat = startChat({ api, realtime, queryClient, session, storage });
   let stopRideSynchronization: (() => void) | undefined;
   let hadNetwork = true;
 
@@ -68,6 +70,7 @@ export const createCoreRuntime = ({ transport, tokenStorage, storage }: Dependen
     session,
     connectivity,
     rides,
+    chat,
     setHasNetwork: (hasNetwork) => {
       if (hasNetwork === hadNetwork) return;
       hadNetwork = hasNetwork;
@@ -81,6 +84,7 @@ export const createCoreRuntime = ({ transport, tokenStorage, storage }: Dependen
     },
     stop: () => {
       for (const unsubscribe of unsubscribers) unsubscribe();
+      chat.stop();
       stopUserActivity();
       connectivity.stop();
     },
