@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../src/components/Screen';
-
-const Route = (): ReactElement => (
-  <Screen header="tab" title="Earnings">
-    {null}
-  </Screen>
-);
-
-export default Route;
+export { EarningsScreen as default } from '../../src/features/earnings/screens/EarningsScreen';

@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../src/components/Screen';
-
-const Route = (): ReactElement => (
-  <Screen header="tab" title="History">
-    {null}
-  </Screen>
-);
-
-export default Route;
+export { HistoryScreen as default } from '../../src/features/history/screens/HistoryScreen';

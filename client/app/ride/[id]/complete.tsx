@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../src/components/Screen';
-
-const Route = (): ReactElement => (
-  <Screen header="back" title="Ride complete">
-    {null}
-  </Screen>
-);
-
-export default Route;
+export { RideCompleteScreen as default } from '../../../src/features/rating/screens/RideCompleteScreen';

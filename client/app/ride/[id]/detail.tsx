@@ -1,0 +1,1 @@
+export { RideDetailScreen as default } from '../../../src/features/history/screens/RideDetailScreen';

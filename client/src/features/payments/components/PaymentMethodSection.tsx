@@ -1,0 +1,70 @@
+import type { PaymentMethod } from '@sameway/contracts';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { showDialog } from '../../../components/dialogStore';
+import { IconButton } from '../../../components/IconButton';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { showToast } from '../../../components/toastStore';
+import { getErrorMessage } from '../../connectivity/errorMessages';
+import { useRemoveCardLabel, useSetDefaultPaymentMethod } from '../api/paymentMethodQueries';
+import { AddCardSheet } from './AddCardSheet';
+import { PaymentMethodList } from './PaymentMethodList';
+
+const showFailure = (title: string, error: Error): void =>
+  showToast(getErrorMessage(error), { tone: 'danger', title });
+
+/** Adds and removes card labels, and chooses the default method. */
+export const PaymentMethodSection = (): ReactElement => {
+  const [isAddingCard, setIsAddingCard] = useState(false);
+  const defaultChange = useSetDefaultPaymentMethod();
+  const removal = useRemoveCardLabel();
+
+  const setDefault = ({ id }: PaymentMethod): void =>
+    defaultChange.mutate(id, { onError: (error) => showFailure('Default not changed', error) });
+
+  const removeCard = async ({ id, label, isDefault }: PaymentMethod): Promise<void> => {
+    const isConfirmed = await showDialog({
+      title: `Remove ${label}?`,
+      message: `${isDefault ? 'Cash will become your default. ' : ''}Past rides keep this label.`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+      icon: Trash,
+    });
+    if (isConfirmed) removal.mutate(id, { onError: (error) => showFailure('Card not removed', error) });
+  };
+
+  return (
+    <View>
+      <SectionHeader title="Pay with" />
+      <PaymentMethodList
+        isSelected={({ id, isDefault }) =>
+          defaultChange.isPending ? id === defaultChange.variables : isDefault
+        }
+        onSelect={setDefault}
+        onAddPress={() => setIsAddingCard(true)}
+        renderTrailing={(method) =>
+          method.type === 'card_label' && (
+            <IconButton
+              icon={Trash}
+              label={`Remove ${method.label}`}
+              color="muted"
+              isDisabled={removal.isPending}
+              onPress={() => void removeCard(method)}
+              className="-mr-2"
+            />
+          )
+        }
+      />
+      <Text variant="caption" tone="muted" className="px-1 pt-2">
+        Tap one to make it your default. You pay your driver directly: Sameway never charges a card.
+      </Text>
+      <AddCardSheet
+        isOpen={isAddingCard}
+        onClose={() => setIsAddingCard(false)}
+        onAdd={({ label }) => showToast(`${label} added`, { tone: 'success' })}
+      />
+    </View>
+  );
+};

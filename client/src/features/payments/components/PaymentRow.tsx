@@ -1,0 +1,49 @@
+import type { PaymentEntry } from '@sameway/contracts';
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { IconCircle } from '../../../components/IconCircle';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { formatMoney } from '../../../format/money';
+import { formatPaymentMethod, PAYMENT_STATUSES } from '../core/paymentWording';
+import { PAYMENT_ICONS } from './paymentIcons';
+
+type PaymentRowProps = {
+  payment: PaymentEntry;
+  timeText: string;
+  /** The rows from a first to a last one are drawn as one card. */
+  isFirst: boolean;
+  isLast: boolean;
+};
+
+export const PaymentRow = ({ payment, timeText, isFirst, isLast }: PaymentRowProps): ReactElement => {
+  const isFee = payment.kind === 'cancellation_fee';
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/ride/${payment.rideId}/detail`)}
+      className={clsx(
+        'flex-row items-center gap-3 border-x border-t border-border bg-surface px-4 py-3 active:bg-fill',
+        isFirst && 'rounded-t-card',
+        isLast && 'rounded-b-card border-b',
+      )}
+    >
+      <IconCircle icon={isFee ? Ban : PAYMENT_ICONS[payment.method]} />
+      <View className="flex-1 gap-0.5">
+        <Text weight="bold" numberOfLines={1}>
+          {isFee ? 'Cancellation fee' : payment.dropoffLabel}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {timeText} · {formatPaymentMethod(payment.method, payment.methodLabel)}
+        </Text>
+      </View>
+      <View className="items-end gap-1">
+        <Text weight="bold">{formatMoney(payment.amount, payment.currency)}</Text>
+        <Pill {...PAYMENT_STATUSES[payment.status]} />
+      </View>
+    </Pressable>
+  );
+};

@@ -1,0 +1,64 @@
+import Receipt from 'lucide-react-native/icons/receipt';
+import type { ReactElement } from 'react';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { RecordList } from '../../../components/RecordList';
+import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { formatDate } from '../../../format/time';
+import { getErrorMessage } from '../../connectivity/errorMessages';
+import { usePaymentMethods } from '../api/paymentMethodQueries';
+import { usePastCharges } from '../api/paymentQueries';
+import { PaymentMethodSection } from '../components/PaymentMethodSection';
+import { PaymentRow } from '../components/PaymentRow';
+import { PaymentRowsSkeleton } from '../components/PaymentRowsSkeleton';
+
+const ChargesPlaceholder = (): ReactElement => {
+  const { data: charges, error, refetch } = usePastCharges();
+  if (charges) {
+    return (
+      <Card>
+        <EmptyState
+          icon={Receipt}
+          title="No charges yet"
+          message="The fare of each ride you take will be listed here."
+        />
+      </Card>
+    );
+  }
+  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+  return <PaymentRowsSkeleton label="Loading past charges" rowCount={4} />;
+};
+
+export const PaymentScreen = (): ReactElement => {
+  const chargesQuery = usePastCharges();
+  const refreshControl = useRefreshControl(chargesQuery.refetch, usePaymentMethods().refetch);
+  const charges = chargesQuery.data ?? [];
+
+  return (
+    <Screen header="tab" title="Payment" isScrollable={false}>
+      <RecordList
+        data={charges}
+        pagedQuery={chargesQuery}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <>
+            <PaymentMethodSection />
+            <SectionHeader title="Past charges" />
+          </>
+        }
+        ListEmptyComponent={<ChargesPlaceholder />}
+        renderItem={({ item, index }) => (
+          <PaymentRow
+            payment={item}
+            timeText={formatDate(item.createdAt)}
+            isFirst={index === 0}
+            isLast={index === charges.length - 1}
+          />
+        )}
+      />
+    </Screen>
+  );
+};
