@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../src/components/Screen';
-
-const Route = (): ReactElement => (
-  <Screen header="tab" title="Settings">
-    {null}
-  </Screen>
-);
-
-export default Route;
+export { SettingsScreen as default } from '../../src/features/settings/screens/SettingsScreen';

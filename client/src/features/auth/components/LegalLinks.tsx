@@ -1,23 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { showToast } from '../../../components/toastStore';
-import { useServices } from '../../../runtime/runtimeContext';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { useOperatorLinks } from '../api/operatorLinkQueries';
 
 /** Shows the links that the operator has configured. */
 export const LegalLinks = (): ReactElement => {
-  const { device } = useServices();
+  const openLink = useOpenLink();
   const { data: links } = useOperatorLinks();
 
   const renderLink = (label: string, url: string | null | undefined): ReactElement | null => {
     if (!url) return null;
-    const openLink = (): void => {
-      device.openUrl(url).catch(() => {
-        showToast('We couldn’t open that link', { tone: 'danger' });
-      });
-    };
-    return <Button label={label} variant="text" size="compact" onPress={openLink} />;
+    return <Button label={label} variant="text" size="compact" onPress={() => openLink(url)} />;
   };
 
   return (

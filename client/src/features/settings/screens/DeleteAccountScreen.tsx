@@ -1,0 +1,81 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactElement } from 'react';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { showDialog } from '../../../components/dialogStore';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListGroup } from '../../../components/ListGroup';
+import { Screen } from '../../../components/Screen';
+import { showToast } from '../../../components/toastStore';
+import { getErrorMessage } from '../../connectivity/errorMessages';
+import { openRide } from '../../navigation/navigationActions';
+import { useActiveRide } from '../../ride/rideQueries';
+import { useDeleteAccount } from '../api/accountMutations';
+import { DeletionSummary } from '../components/DeletionSummary';
+import { ExportRow } from '../components/ExportRow';
+import { ScreenIntro } from '../components/ScreenIntro';
+
+const DeletionRefusal = ({ rideId }: { rideId: string }): ReactElement => (
+  <>
+    <Banner
+      tone="warning"
+      title="You can’t delete your account during a ride"
+      message="Come back once the ride has ended or been cancelled."
+    />
+    <Button label="Go to my ride" onPress={() => openRide(rideId)} />
+  </>
+);
+
+const DeletionAction = (): ReactElement => {
+  const deletion = useDeleteAccount();
+
+  const confirmDeletion = async (): Promise<void> => {
+    const isConfirmed = await showDialog({
+      title: 'Delete your account?',
+      message: 'Your personal data is erased straight away, and we can’t bring it back.',
+      confirmLabel: 'Delete permanently',
+      cancelLabel: 'Keep my account',
+      isDestructive: true,
+      icon: Trash2,
+    });
+    if (!isConfirmed) return;
+    // Success unmounts this screen, which would drop a callback given to `mutate`. `deletion.error` shows a failure.
+    await deletion.mutateAsync().then(
+      () => showToast('Your account has been deleted', { tone: 'success' }),
+      () => undefined,
+    );
+  };
+
+  return (
+    <>
+      {deletion.error && <Banner tone="danger" message={getErrorMessage(deletion.error)} />}
+      <Button
+        label="Delete my account"
+        variant="danger"
+        isLoading={deletion.isPending}
+        onPress={() => void confirmDeletion()}
+      />
+    </>
+  );
+};
+
+export const DeleteAccountScreen = (): ReactElement => {
+  const activeRide = useActiveRide();
+  return (
+    <Screen
+      title="Delete account"
+      footer={activeRide ? <DeletionRefusal rideId={activeRide.id} /> : <DeletionAction />}
+    >
+      <ScreenIntro
+        artwork={<IconCircle icon={UserRoundX} tone="danger" size="medium" />}
+        title="This can’t be undone"
+        message="You can sign up again with the same number, as a new account."
+      />
+      <DeletionSummary />
+      <ListGroup title="Before you go">
+        <ExportRow />
+      </ListGroup>
+    </Screen>
+  );
+};
