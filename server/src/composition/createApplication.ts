@@ -2,6 +2,8 @@ import type { RequestListener } from 'node:http';
 import { createAccountHandlers } from '../adapters/http/accountHandlers';
 import { createCityHandlers } from '../adapters/http/cityHandlers';
 import { createHttpApp } from '../adapters/http/createHttpApp';
+import { createSharePageRouter } from '../adapters/http/sharePage/createSharePageRouter';
+import { createMapboxShareMap } from '../adapters/http/sharePage/shareMap';
 import { createSharpPhotoEncoder } from '../adapters/images/createSharpPhotoEncoder';
 import { serveShareSockets } from '../adapters/realtime/serveShareSockets';
 import { disconnectEndedSessions, serveUserSockets } from '../adapters/realtime/serveUserSockets';
@@ -29,7 +31,7 @@ export type Application = {
 /** Connects the account, city and ride modules to HTTP and to `infrastructure.io`. */
 export const createApplication = (
   infrastructure: Infrastructure,
-  { config, middleware = [] }: ServerOptions,
+  { config, middleware = [], shareMap = createMapboxShareMap(config.mapboxPublicToken) }: ServerOptions,
   publicUrl: string,
 ): Application => {
   const { io, database, cityCatalog, routing, rateLimiter, logger } = infrastructure;
@@ -51,6 +53,11 @@ export const createApplication = (
     publicUrl,
     trustedProxies,
     middleware,
+    sharePageRouter: createSharePageRouter({
+      getSharedTrip: rideModule.getSharedTrip,
+      map: shareMap,
+      logger,
+    }),
     photos: database.photos,
     handlers: {
       ...createAccountHandlers(accountDependencies, rateLimiter, config.operatorLinks),

@@ -1,4 +1,5 @@
 import type { RequestHandler } from 'express';
+import type { ShareMap } from '../adapters/http/sharePage/shareMap';
 import type { RateLimits } from '../adapters/rateLimit/rateLimits';
 import type { Database } from '../ports/Database';
 import type { Logger } from '../ports/Logger';
@@ -18,6 +19,8 @@ export type ServerOptions = {
   routing?: RoutingService;
   wrapPushSender?: (push: PushSender) => PushSender;
   rateLimits?: RateLimits;
+  /** Replaces Mapbox on the share page. */
+  shareMap?: ShareMap;
   /** Express middleware or routers that run before the API. */
   middleware?: RequestHandler[];
   /** When false, the caller runs them through `runBackgroundTasks` and `refreshCities`. */

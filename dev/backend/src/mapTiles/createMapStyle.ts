@@ -93,8 +93,12 @@ const createLabel = (selection: LayerSelection, options: LabelOptions): LayerSpe
     'symbol-placement': options.isAlongLine ? 'line' : 'point',
     'symbol-spacing': 420,
     'text-field': ['get', 'name'],
-    // With no glyph server, MapLibre draws text with the page's fonts.
-    'text-font': [options.isUppercase ? fontFamilies.bold : fontFamilies.medium, 'sans-serif'],
+    // With no glyph server, MapLibre draws text with the page's fonts: the preview's, or the share page's.
+    'text-font': [
+      options.isUppercase ? fontFamilies.bold : fontFamilies.medium,
+      'Plus Jakarta Sans Variable',
+      'sans-serif',
+    ],
     'text-size': options.size,
     'text-max-width': 7,
     'text-padding': 14,

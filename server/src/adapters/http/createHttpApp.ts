@@ -12,6 +12,7 @@ type HttpAppDependencies = ApiRouterDependencies & {
   checkDatabase: () => Promise<unknown>;
   publicUrl: string;
   trustedProxies: string[];
+  sharePageRouter: RequestHandler;
   /** Runs before every route and security header. */
   middleware: RequestHandler[];
 };
@@ -52,6 +53,7 @@ export const createHttpApp = (dependencies: HttpAppDependencies): Express => {
     response.set('Cache-Control', 'no-store').json({ status: 'ok' });
   });
   app.use(limitByAddress);
+  app.use(dependencies.sharePageRouter);
   app.get('/photos/:id', createPhotoHandler(dependencies.photos));
   app.get('/openapi.json', (_request, response) => {
     response.json((openApiDocument ??= createOpenApiDocument(dependencies.publicUrl)));
