@@ -1,6 +1,7 @@
 import {
   encodePolyline,
   OFFER_TIMEOUT_MS,
+  type Message,
   type Offer,
   type Payment,
   type Ride,
@@ -147,5 +148,19 @@ export const buildOffer = (overrides: Partial<Offer> = {}): Offer => ({
   paymentType: 'cash',
   rider: { firstName: 'Maya', ratingAvg: 4.8, ratingCount: 12 },
   pickupRoute: null,
+  ...overrides,
+});
+
+/** An unread message from DRIVER in the conversation of `buildRide`. Its ids follow `sequence`. */
+export const buildMessage = ({ sequence = 1, ...overrides }: Partial<Message> = {}): Message => ({
+  id: createId(1_000 + sequence),
+  rideId: RIDE_ID,
+  assignmentId: createId(6),
+  senderId: DRIVER.id,
+  clientId: `message-${sequence}`,
+  text: 'On my way',
+  sequence,
+  sentAt: new Date().toISOString(),
+  readAt: null,
   ...overrides,
 });
