@@ -105,6 +105,8 @@ export const createCarMap = ({ pageData, position, onStatus }: CarMapOptions): C
     },
     remove: () => {
       darkSchemeQuery.onchange = null;
+      carElement.removeAttribute('aria-label');
+      carElement.removeAttribute('data-position');
       map.remove();
     },
   };
