@@ -1,0 +1,113 @@
+import { ApiError, type Ride } from '@sameway/contracts';
+import { buildPayment, buildRide, DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
+import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+const openCompletedRide = async (overrides: Partial<Ride> = {}) => {
+  const ride = buildRide({ status: 'completed', ...overrides });
+  const app = await renderApp({
+    user: ride.viewerRole === 'driver' ? DRIVER : RIDER,
+    state: { completedRide: ride },
+    routes: { rateRide: () => ride, skipRating: () => undefined },
+  });
+  const waitForHome = () => waitFor(() => expect(app.getPath()).toBe('/'));
+  return { ...app, ride, waitForHome };
+};
+
+const pressControl = async (role: 'button' | 'radio' | 'checkbox', name: string) => {
+  fireEvent.press(await screen.findByRole(role, { name }));
+};
+
+test('shows the payment as soon as the driver confirms it', async () => {
+  const { server, ride } = await openCompletedRide();
+  await screen.findByText('Pay your driver in cash');
+
+  act(() =>
+    server.sendRide({ ...ride, version: ride.version + 1, payment: buildPayment({ status: 'paid' }) }),
+  );
+
+  expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
+});
+
+test('omits a tag that no longer suits the score', async () => {
+  const { server, waitForHome } = await openCompletedRide();
+  await pressControl('radio', '5 stars');
+  await pressControl('checkbox', 'Clean car');
+  await pressControl('radio', '2 stars');
+  await pressControl('checkbox', 'Late pickup');
+
+  await pressControl('button', 'Submit rating');
+
+  await waitForHome();
+  expect(server.listRequests('rateRide')).toMatchObject([{ body: { stars: 2, tags: ['Late pickup'] } }]);
+});
+
+test('refuses a comment of 301 characters', async () => {
+  await openCompletedRide();
+  await pressControl('radio', '4 stars');
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'a'.repeat(301));
+
+  await pressControl('button', 'Submit rating');
+
+  expect(await screen.findByText('Use at most 300 characters')).toBeOnTheScreen();
+});
+
+test('keeps the comment after a failed submission', async () => {
+  const { server } = await openCompletedRide();
+  server.routes.rateRide = () => Promise.reject(new ApiError('internal_error', 'rateRide failed'));
+  await pressControl('radio', '4 stars');
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'Smooth ride');
+
+  await pressControl('button', 'Submit rating');
+
+  expect(await screen.findByText('Rating not sent')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Smooth ride');
+});
+
+test('treats already_rated as success', async () => {
+  const { server } = await openCompletedRide();
+  server.routes.rateRide = () => Promise.reject(new ApiError('already_rated', 'the ride is already rated'));
+  await pressControl('radio', '4 stars');
+
+  await pressControl('button', 'Submit rating');
+
+  expect(await screen.findByText('Thanks for your rating')).toBeOnTheScreen();
+});
+
+test('Skip tells the server and opens Home', async () => {
+  const { server, waitForHome } = await openCompletedRide();
+
+  await pressControl('button', 'Skip');
+
+  await waitForHome();
+  expect(server.listRequests('skipRating')).toHaveLength(1);
+});
+
+test('Skip asks before it discards a comment', async () => {
+  await openCompletedRide();
+  await pressControl('radio', '4 stars');
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'Smooth ride');
+
+  await pressControl('button', 'Skip');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a driver who disputes the payment goes on to the rating', async () => {
+  const { server, ride } = await openCompletedRide({ viewerRole: 'driver' });
+  const payment = buildPayment({ status: 'disputed' });
+  server.routes.confirmPayment = () => ({ ...ride, version: ride.version + 1, payment });
+
+  await pressControl('button', 'Not received');
+  await pressControl('button', 'Report not paid');
+
+  expect(await screen.findByText('How was your ride with Maya?')).toBeOnTheScreen();
+  expect(server.listRequests('confirmPayment')).toMatchObject([{ body: { isPaymentReceived: false } }]);
+});
+
+test('offers no stars once the rating window has closed', async () => {
+  await openCompletedRide({ canRate: false });
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: '4 stars' })).toBeNull();
+});
