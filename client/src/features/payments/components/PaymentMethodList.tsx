@@ -5,10 +5,10 @@ import { Banner } from '../../../components/Banner';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { ListRowsSkeleton } from '../../../components/ListRowsSkeleton';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { usePaymentMethods } from '../api/paymentMethodQueries';
 import { PAYMENT_ICONS } from './paymentIcons';
-import { PaymentRowsSkeleton } from './PaymentRowsSkeleton';
 
 type PaymentMethodListProps = {
   isSelected: (method: PaymentMethod) => boolean;
@@ -34,7 +34,7 @@ export const PaymentMethodList = ({
         action={{ label: 'Retry', onPress: () => void refetch() }}
       />
     ) : (
-      <PaymentRowsSkeleton label="Loading payment methods" rowCount={2} />
+      <ListRowsSkeleton label="Loading payment methods" rowCount={2} />
     );
   }
 

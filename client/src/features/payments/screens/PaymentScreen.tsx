@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { ListRowsSkeleton } from '../../../components/ListRowsSkeleton';
 import { RecordList } from '../../../components/RecordList';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -13,7 +14,6 @@ import { usePaymentMethods } from '../api/paymentMethodQueries';
 import { usePastCharges } from '../api/paymentQueries';
 import { PaymentMethodSection } from '../components/PaymentMethodSection';
 import { PaymentRow } from '../components/PaymentRow';
-import { PaymentRowsSkeleton } from '../components/PaymentRowsSkeleton';
 
 const ChargesPlaceholder = (): ReactElement => {
   const { data: charges, error, refetch } = usePastCharges();
@@ -29,7 +29,7 @@ const ChargesPlaceholder = (): ReactElement => {
     );
   }
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-  return <PaymentRowsSkeleton label="Loading past charges" rowCount={4} />;
+  return <ListRowsSkeleton label="Loading past charges" rowCount={4} />;
 };
 
 export const PaymentScreen = (): ReactElement => {

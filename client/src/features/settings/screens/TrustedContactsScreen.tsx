@@ -5,9 +5,9 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListGroup } from '../../../components/ListGroup';
+import { ListRowsSkeleton } from '../../../components/ListRowsSkeleton';
 import { Screen } from '../../../components/Screen';
 import { getErrorMessage } from '../../connectivity/errorMessages';
-import { PaymentRowsSkeleton } from '../../payments/components/PaymentRowsSkeleton';
 import { useTrustedContacts } from '../api/trustedContactQueries';
 import { ContactsArtwork } from '../components/ContactsArtwork';
 import { ScreenIntro } from '../components/ScreenIntro';
@@ -36,7 +36,7 @@ export const TrustedContactsScreen = (): ReactElement => {
       return (
         <ErrorState message={getErrorMessage(error)} isRetrying={isFetching} onRetry={() => void refetch()} />
       );
-    if (!contacts) return <PaymentRowsSkeleton label="Loading contacts" rowCount={3} />;
+    if (!contacts) return <ListRowsSkeleton label="Loading contacts" rowCount={3} />;
     if (contacts.length === 0) return <EmptyState {...INTRO} />;
     return (
       <>

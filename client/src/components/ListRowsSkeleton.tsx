@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ListGroup } from '../../../components/ListGroup';
-import { ROW_CLASS } from '../../../components/RowContent';
-import { Skeleton } from '../../../components/Skeleton';
+import { ListGroup } from './ListGroup';
+import { ROW_CLASS } from './RowContent';
+import { Skeleton } from './Skeleton';
 
-type PaymentRowsSkeletonProps = { label: string; rowCount: number };
+type ListRowsSkeletonProps = { label: string; rowCount: number };
 
-export const PaymentRowsSkeleton = ({ label, rowCount }: PaymentRowsSkeletonProps): ReactElement => (
+export const ListRowsSkeleton = ({ label, rowCount }: ListRowsSkeletonProps): ReactElement => (
   <View accessible role="progressbar" aria-label={label}>
     <ListGroup>
       {Array.from({ length: rowCount }, (_, index) => (
