@@ -5,7 +5,7 @@ import { RIDE_ROUTES } from './rideRoutes';
 import { SHARING_ROUTES } from './sharingRoutes';
 
 /** Every JSON route. The server's handlers, the API clients and the OpenAPI document derive from it. */
-export const ROUTES = { ...ACCOUNT_ROUTES, ...CITY_ROUTES, ...RIDE_ROUTES, ...SHARING_ROUTES };
+export const ROUTES = { ...RIDE_ROUTES, ...CITY_ROUTES, ...SHARING_ROUTES, ...ACCOUNT_ROUTES };
 
 export type RouteName = keyof typeof ROUTES;
 type Route<Name extends RouteName> = (typeof ROUTES)[Name];

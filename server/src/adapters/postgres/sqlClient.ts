@@ -14,27 +14,30 @@ const toCamelCase = (name: string): string =>
   name.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
 const toSnakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-// A named statement is parsed once per connection. SQL text never contains values, so the map is bounded.
-const statementNames = new Map<string, string>();
+type Statement = { name: string; keys?: string[] };
 
-const getStatementName = (text: string): string => {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-  statementNames.set(text, name);
-  return name;
+// A named statement is parsed once per connection. SQL text never contains values, so the map is bounded.
+const statementsByText = new Map<string, Statement>();
+
+const getStatement = (text: string): Statement => {
+  const statement = statementsByText.get(text) ?? { name: `statement_${statementsByText.size}` };
+  statementsByText.set(text, statement);
+  return statement;
 };
 
 export const createSqlClient = (connection: Pool | PoolClient): SqlClient => {
   const queryRows = async <Row>(text: string, values: unknown[] = []): Promise<Row[]> => {
+    const statement = getStatement(text);
     const result = await connection.query<unknown[]>({
-      name: getStatementName(text),
+      name: statement.name,
       text,
       values,
       rowMode: 'array',
     });
-    const keys = result.fields.map((field) => toCamelCase(field.name));
+    const keys = (statement.keys ??= result.fields.map((field) => toCamelCase(field.name)));
     return result.rows.map((columns) => {
       const row: QueryResultRow = {};
-      for (const [index, key] of keys.entries()) row[key] = columns[index];
+      keys.forEach((key, index) => (row[key] = columns[index]));
       return row as Row;
     });
   };
