@@ -1,4 +1,6 @@
 import { App } from '@sameway/client/src/App';
+import { closeDialog } from '@sameway/client/src/components/dialogStore';
+import { hideToast } from '@sameway/client/src/components/toastStore';
 import type { Services } from '@sameway/client/src/ports/Services';
 import type { AppRuntime } from '@sameway/client/src/runtime/AppRuntime';
 import { createAppRuntime } from '@sameway/client/src/runtime/createAppRuntime';
@@ -38,6 +40,9 @@ const runningRuntimes: AppRuntime[] = [];
 
 afterEach(() => {
   cleanup();
+  // Both stores are module state, which outlives the rendered app.
+  hideToast();
+  closeDialog(false);
   for (const runtime of runningRuntimes.splice(0)) runtime.stop();
 });
 
