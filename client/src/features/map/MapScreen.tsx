@@ -69,11 +69,11 @@ export const MapScreen = ({
       <View
         pointerEvents="box-none"
         className="absolute left-0 right-0 top-0 gap-2 px-4"
-        style={{ paddingTop: insets.top + 8 }}
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.height > 0) setTopHeight(layout.height);
         }}
       >
+        <View pointerEvents="none" style={{ height: insets.top }} />
         {top}
       </View>
       {panel === 'sheet' ? (

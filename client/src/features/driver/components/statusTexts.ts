@@ -18,7 +18,7 @@ type StatusText = {
 
 export const STATUS_TEXTS: Record<DriverStatus, StatusText> = {
   loading: { onlineLabel: 'Connecting', title: 'Connecting', message: 'Checking whether you’re online.' },
-  online: { onlineLabel: 'Online', title: 'You’re online', message: 'Looking for riders near you' },
+  online: { onlineLabel: 'Online', title: 'You’re online', message: 'Looking for riders' },
   offline: { onlineLabel: 'Online', title: 'You’re offline', message: 'Go online to get ride requests' },
   onRide: { onlineLabel: 'On a ride', title: 'You’re on a ride', message: 'New requests wait until it ends' },
   suspended: {

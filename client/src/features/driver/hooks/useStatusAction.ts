@@ -1,7 +1,7 @@
 import { measureDistanceKm, type City } from '@sameway/contracts';
 import { router } from 'expo-router';
 import type { ButtonAction } from '../../../components/Button';
-import { showToast } from '../../../components/toastStore';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { useServices } from '../../../runtime/runtimeContext';
 import { useCities } from '../../addresses/api/geocodingQueries';
 import { useOperatorLinks } from '../../auth/api/operatorLinkQueries';
@@ -23,14 +23,12 @@ const findNearestCity = (cities: City[]): City | undefined => {
 export const useStatusAction = (status: DriverStatus): ButtonAction | null => {
   const { device } = useServices();
   const { requestPermission } = useLocationPermission();
+  const openLink = useOpenLink();
   const openDirections = useOpenDirections();
   const activeRide = useActiveRide();
   const supportUrl = useOperatorLinks().data?.supportUrl;
   const cities = useCities().data ?? [];
 
-  const openSupport = (url: string): void => {
-    device.openUrl(url).catch(() => showToast(`Couldn’t open ${url}`, { tone: 'danger' }));
-  };
   const openNearestCity = (): void => {
     const city = findNearestCity(cities);
     if (city) openDirections(city.center);
@@ -40,7 +38,7 @@ export const useStatusAction = (status: DriverStatus): ButtonAction | null => {
     case 'onRide':
       return activeRide && { label: 'Back to the ride', onPress: () => openRide(activeRide.id) };
     case 'suspended':
-      return supportUrl ? { label: 'Contact support', onPress: () => openSupport(supportUrl) } : null;
+      return supportUrl ? { label: 'Contact support', onPress: () => openLink(supportUrl) } : null;
     case 'vehicleMissing':
       return { label: 'Add your vehicle', onPress: () => router.push('/settings/vehicle') };
     case 'locationUndetermined':

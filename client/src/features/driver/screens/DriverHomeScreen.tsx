@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListGroup } from '../../../components/ListGroup';
@@ -23,6 +23,8 @@ export const DriverHomeScreen = (): ReactElement => {
   const shift = useShift();
   // The sheet explains a missing permission, so the banner is needed only for a lost signal.
   const isSignalLost = useLocationStatus() === 'unavailable';
+  // Home stays mounted under a whole ride, and its map must not animate there.
+  const isFocused = useIsFocused();
   const isReady = status === 'online' || status === 'offline';
 
   return (
@@ -35,7 +37,9 @@ export const DriverHomeScreen = (): ReactElement => {
           {isSignalLost && <LocationBanner isFloating />}
         </>
       }
-      layers={<HomeLayers destination={shift.destination} isPositionStale={status === 'noGps'} />}
+      layers={
+        isFocused && <HomeLayers destination={shift.destination} isPositionStale={status === 'noGps'} />
+      }
       footer={<ShiftButtons status={status} shift={shift} />}
     >
       <View className="gap-3">

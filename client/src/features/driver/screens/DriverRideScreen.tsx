@@ -1,28 +1,28 @@
 import type { Ride } from '@sameway/contracts';
-import Siren from 'lucide-react-native/icons/siren';
+import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
 import { MessagePreview } from '../../chat/components/MessagePreview';
 import { EmergencySheet } from '../../liveRide/components/EmergencySheet';
 import { useScreenAwake } from '../../liveRide/hooks/useScreenAwake';
 import { LocationBanner } from '../../location/components/LocationBanner';
 import { MapScreen } from '../../map/MapScreen';
-import { MapTopRow } from '../../map/MapTopRow';
 import { DelayedTransitionsBanner } from '../components/DelayedTransitionsBanner';
 import { CompletionPanel } from '../components/ride/CompletionPanel';
 import { PinSheet } from '../components/ride/PinSheet';
 import { RideHeader } from '../components/ride/RideHeader';
 import { RideLayers } from '../components/ride/RideLayers';
-import { RideMapButtons } from '../components/ride/RideMapButtons';
 import { RideNotice } from '../components/ride/RideNotice';
 import { RideOptionsSheet } from '../components/ride/RideOptionsSheet';
 import { RiderRow } from '../components/ride/RiderRow';
+import { RideTopRow } from '../components/ride/RideTopRow';
 import { StepButton } from '../components/ride/StepButton';
 import { TurnBanner } from '../components/ride/TurnBanner';
 import { isPinLocked } from '../core/transitions';
 import { useDriverCancellation } from '../hooks/useDriverCancellation';
+import { useOpenDirections } from '../hooks/useOpenDirections';
 import { useProjectedRide } from '../hooks/useProjectedRide';
 
 /** Only the layers, the turn banner and the header subscribe to positions. */
@@ -31,6 +31,7 @@ export const DriverRideScreen = ({ ride: serverRide }: { ride: Ride }): ReactEle
   const { confirmCancellation, isCancelling } = useDriverCancellation(ride);
   const [openSheet, setOpenSheet] = useState<'emergency' | 'options' | 'pin' | null>(null);
   const [isOverview, setIsOverview] = useState(false);
+  const openDirections = useOpenDirections();
   useScreenAwake();
 
   const closeSheet = (): void => setOpenSheet(null);
@@ -56,16 +57,10 @@ export const DriverRideScreen = ({ ride: serverRide }: { ride: Ride }): ReactEle
         top={
           <>
             {isDriving && <TurnBanner ride={ride} />}
-            <MapTopRow
-              end={
-                <Chip
-                  isFloating
-                  tone="danger"
-                  icon={Siren}
-                  label="Emergency"
-                  onPress={() => setOpenSheet('emergency')}
-                />
-              }
+            <RideTopRow
+              isOverview={isOverview}
+              onOverviewChange={setIsOverview}
+              onEmergencyPress={() => setOpenSheet('emergency')}
             />
             <LocationBanner isFloating isInRide />
             <MessagePreview ride={serverRide} />
@@ -73,14 +68,21 @@ export const DriverRideScreen = ({ ride: serverRide }: { ride: Ride }): ReactEle
         }
         layers={<RideLayers ride={ride} isOverview={isOverview} />}
         floatingButtons={
-          !hasEnded && <RideMapButtons ride={ride} isOverview={isOverview} onOverviewChange={setIsOverview} />
+          !hasEnded && (
+            <IconButton
+              icon={Navigation}
+              label="Open in navigation app"
+              variant="floating"
+              onPress={() => openDirections(ride.status === 'accepted' ? ride.pickup : ride.dropoff)}
+            />
+          )
         }
         footer={!hasEnded && primaryButton}
       >
         <View className="gap-3.5">
           {hasEnded ? <CompletionPanel ride={ride} /> : <RideHeader ride={ride} />}
           <DelayedTransitionsBanner />
-          <RideNotice ride={ride} refusal={refusal} />
+          <RideNotice ride={ride} refusal={openSheet === 'pin' ? null : refusal} />
           {!hasEnded && <RiderRow ride={ride} onOptionsPress={() => setOpenSheet('options')} />}
         </View>
       </MapScreen>

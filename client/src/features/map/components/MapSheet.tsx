@@ -1,10 +1,13 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { FLOATING_SHADOW } from '../../../theme/shadows';
 
 const HANDLE_HEIGHT = 22;
 const TITLE_HEIGHT = 58;
+const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
 const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 10 };
 
@@ -46,7 +49,14 @@ export const MapSheet = ({
   const [contentHeight, setContentHeight] = useState<number | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [expandedKey, setExpandedKey] = useState(contentKey);
+  const topPosition = useSharedValue(0);
+  if (expandedKey !== contentKey) {
+    setExpandedKey(contentKey);
+    setIsCollapsed(false);
+  }
 
+  const index = isCollapsed ? COLLAPSED_INDEX : EXPANDED_INDEX;
   const expandedHeight = Math.ceil(
     Math.min(maxHeight, HANDLE_HEIGHT + (contentHeight ?? TITLE_HEIGHT) + footerHeight),
   );
@@ -59,14 +69,20 @@ export const MapSheet = ({
     if (isMeasured) onHeightChange(height);
   }, [isMeasured, height, onHeightChange]);
 
-  useEffect(() => {
-    sheetRef.current?.expand();
-  }, [contentKey]);
+  // A covered screen can have no height. Both snap points are then at position 0, and the sheet loses its index.
+  const restoreIndex = (): void => sheetRef.current?.snapToIndex(index);
+  useAnimatedReaction(
+    () => topPosition.get() > 0,
+    (hasHeight, hadHeight) => {
+      if (hasHeight && hadHeight === false) scheduleOnRN(restoreIndex);
+    },
+  );
 
   return (
     <BottomSheet
       ref={sheetRef}
-      index={EXPANDED_INDEX}
+      index={index}
+      animatedPosition={topPosition}
       snapPoints={[collapsedHeight, expandedHeight]}
       enableDynamicSizing={false}
       animateOnMount={false}
@@ -76,8 +92,8 @@ export const MapSheet = ({
       accessibilityLabel={null}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      onChange={(index) => {
-        setIsCollapsed(index < EXPANDED_INDEX);
+      onChange={(newIndex, position) => {
+        if (position > 0) setIsCollapsed(newIndex < EXPANDED_INDEX);
       }}
     >
       <BottomSheetScrollView
@@ -94,7 +110,6 @@ export const MapSheet = ({
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.width > 0) setFooterHeight(layout.height);
         }}
-        style={{ paddingBottom: bottomInset }}
       >
         {footer ? (
           <View className="px-5 pb-1 pt-2">
@@ -102,6 +117,7 @@ export const MapSheet = ({
             {footer}
           </View>
         ) : null}
+        <View style={{ height: bottomInset }} />
       </View>
     </BottomSheet>
   );

@@ -25,7 +25,7 @@ export const DestinationRow = ({ destination, isSaving, onChange }: DestinationR
       subtitle={
         destination
           ? `Only rides toward ${destination.label ?? 'your destination'}`
-          : 'Get rides toward a place you choose'
+          : 'Only rides in your direction'
       }
       leading={<IconCircle icon={Route} tone={destination ? 'accent' : 'neutral'} />}
       isLoading={isSaving}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -17,7 +18,7 @@ const TRAVEL_PERCENT = ((100 - SEGMENT_PERCENT) / SEGMENT_PERCENT) * 100;
 /** Sweeps back and forth to show that the app is waiting for an offer. */
 export const ListeningBar = (): ReactElement => {
   const colors = useThemeColors();
-  const sweep = useSharedValue(0);
+  const sweep = useSharedValue(useReducedMotion() ? 0.5 : 0);
   const sweepStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${sweep.get() * TRAVEL_PERCENT}%` }],
   }));

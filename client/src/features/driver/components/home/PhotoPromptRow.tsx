@@ -18,7 +18,7 @@ export const PhotoPromptRow = (): ReactElement => {
   return (
     <ListRow
       title="Add your photo"
-      subtitle={upload.isError ? getErrorMessage(upload.error) : 'It helps riders recognise you'}
+      subtitle={upload.isError ? getErrorMessage(upload.error) : 'So riders recognise you'}
       leading={<IconCircle icon={Camera} tone={upload.isError ? 'danger' : 'neutral'} />}
       isLoading={upload.isPending}
       onPress={() => void addPhoto()}

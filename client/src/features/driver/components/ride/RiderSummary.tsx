@@ -15,15 +15,17 @@ export const RiderSummary = ({ ride }: { ride: Ride }): ReactElement => {
     <View className="flex-1 flex-row items-center gap-3">
       <Avatar name={displayName} photoUrl={photoUrl} size={48} />
       <View className="flex-1">
-        <Text weight="bold" numberOfLines={1}>
-          {displayName}
-        </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <RatingLabel ratingAvg={ratingAvg} ratingCount={ratingCount} />
-          <Text variant="caption" tone="muted">
-            {`${fareRange} · ${ride.paymentMethod.type === 'cash' ? 'Cash' : 'Card'}`}
+        <View className="flex-row items-center gap-2">
+          <Text weight="bold" numberOfLines={1} className="shrink">
+            {displayName}
           </Text>
+          <View>
+            <RatingLabel ratingAvg={ratingAvg} ratingCount={ratingCount} />
+          </View>
         </View>
+        <Text variant="caption" tone="muted">
+          {`${fareRange} · ${ride.paymentMethod.type === 'cash' ? 'Cash' : 'Card'}`}
+        </Text>
       </View>
     </View>
   );
