@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../../format/count';
+import { useUnreadMessageCount } from '../../chat/hooks/useUnreadMessageCount';
 import { useConnectionStatus } from '../../connectivity/connectivityHooks';
 import { openRideChat } from '../../navigation/navigationActions';
 import { useShareLinks } from '../../sharing/api/shareLinkQueries';
@@ -16,7 +17,7 @@ import { ActionTile } from './ActionTile';
 import { EndRideTile } from './EndRideTile';
 
 const ChatTile = ({ ride }: { ride: Ride }): ReactElement => {
-  const unreadCount = 0;
+  const unreadCount = useUnreadMessageCount(ride);
   return (
     <ActionTile
       icon={MessageCircle}

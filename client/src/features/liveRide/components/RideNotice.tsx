@@ -49,8 +49,8 @@ export const RideNotice = ({ ride }: { ride: Ride }): ReactElement | null => {
       <Banner
         tone="warning"
         icon={ClockAlert}
-        title="This is taking much longer than planned"
-        message="If you’ve already left the car, you can end the ride."
+        title="This ride is long overdue"
+        message="Already left the car? You can end the ride."
       />
     );
   }

@@ -46,9 +46,12 @@ export const RideStatusHeader = ({ ride }: { ride: Ride }): ReactElement => {
           {status !== 'in_progress' && (
             <Text tone="muted" numberOfLines={2}>{`Meet at ${pickup.label}`}</Text>
           )}
-          {status === 'in_progress' && hasEstimate && (
-            <ArrivalTime remainingMin={remainingMin} remainingKm={remainingKm} />
-          )}
+          {status === 'in_progress' &&
+            (hasEstimate ? (
+              <ArrivalTime remainingMin={remainingMin} remainingKm={remainingKm} />
+            ) : (
+              <Text tone="muted">Arrival time unknown</Text>
+            ))}
         </View>
         {hasEstimate && <EtaBadge minutes={remainingMin} />}
         {status === 'arrived' && arrivedAt !== null && <WaitingBadge arrivedAt={arrivedAt} />}

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
+import { MessagePreview } from '../../chat/components/MessagePreview';
 import { LocationBanner } from '../../location/components/LocationBanner';
 import { MapScreen } from '../../map/MapScreen';
 import { MapTopRow } from '../../map/MapTopRow';
@@ -46,6 +47,7 @@ export const ActiveRideScreen = ({ ride }: { ride: Ride }): ReactElement => {
               }
             />
             <LocationBanner isInRide isFloating />
+            <MessagePreview ride={ride} />
           </>
         }
         floatingButtons={

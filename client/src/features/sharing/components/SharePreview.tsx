@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
-import { VehicleIdentity } from '../../liveRide/components/VehicleIdentity';
 import { CarMarker } from '../../map/layers/CarMarker';
 import { MapCamera } from '../../map/layers/MapCamera';
 import { MapCanvas } from '../../map/MapCanvas';
@@ -27,15 +26,15 @@ export const SharePreview = ({ ride, isShared }: { ride: Ride; isShared: boolean
       <MapCanvas isInteractive={false}>
         <PreviewLayers ride={ride} />
       </MapCanvas>
-      <View className="absolute left-3 top-3">
-        {isShared ? <Pill label="Sharing live" icon={Radio} /> : <Pill label="Preview" tone="neutral" />}
-      </View>
+      {isShared && <Pill label="Sharing live" icon={Radio} className="absolute left-3 top-3" />}
     </View>
-    <View className="gap-2 p-4 pt-3">
-      {ride.vehicle && <VehicleIdentity vehicle={ride.vehicle} />}
+    <View className="gap-1 p-4">
+      <Text role="heading" variant="subheading">
+        Let someone follow your ride
+      </Text>
       <Text variant="caption" tone="muted">
-        A link shows the car’s live position, the ride’s status, your driver’s first name, the car and its
-        plate. It opens in any browser and stops working when the ride ends.
+        They see the car live on a map, the ride’s status, your driver’s first name, the car and its plate.
+        The link stops working when the ride ends.
       </Text>
     </View>
   </View>

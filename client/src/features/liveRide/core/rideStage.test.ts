@@ -1,0 +1,23 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { getStageProgress } from './rideStage';
+
+const HALFWAY = { travelledKm: 2, remainingKm: 2 };
+
+test('the drive to the pickup fills the first stage', () => {
+  assert.equal(getStageProgress('accepted', HALFWAY), 0.5);
+});
+
+test('the arrival completes the second stage', () => {
+  assert.equal(getStageProgress('arrived', HALFWAY), 2);
+});
+
+test('the drive to the drop-off fills the third stage', () => {
+  assert.equal(getStageProgress('in_progress', HALFWAY), 2.5);
+});
+
+test('a leg of zero length counts as just begun', () => {
+  const emptyLeg = { travelledKm: 0, remainingKm: 0 };
+
+  assert.equal(getStageProgress('accepted', emptyLeg), getStageProgress('accepted', null));
+});
