@@ -21,4 +21,5 @@ export * from './routes/routeDefinition';
 export * from './routes/routes';
 export * from './routes/sharingRoutes';
 export * from './sharing';
+export * from './vehicleAppearance';
 export * from './vehicles';

@@ -1,7 +1,6 @@
 import type { Position, SharedTrip, VehicleClass } from '@sameway/contracts';
-import { findVehicleColourHex } from '../../client/src/components/vehicleColours';
-import { VEHICLE_SHAPES } from '../../client/src/components/vehicleShapes';
-import { formatVehicle } from '../../client/src/format/vehicle';
+// The package root would add every zod schema to the bundle.
+import { findVehicleColourHex, formatVehicle, VEHICLE_SHAPES } from '@sameway/contracts/vehicleAppearance';
 import { getPosition } from './tripUpdates';
 
 const JUST_NOW_SECONDS = 10;

@@ -1,9 +1,7 @@
-import type { VehicleClass } from '@sameway/contracts';
+import { findVehicleColourHex, VEHICLE_SHAPES, type VehicleClass } from '@sameway/contracts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
-import { findVehicleColourHex } from './vehicleColours';
-import { VEHICLE_SHAPES } from './vehicleShapes';
 
 const SHADE_COLOR = '#0f172a';
 const OUTLINE_COLOR = '#64748b';

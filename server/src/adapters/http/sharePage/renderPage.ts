@@ -1,7 +1,6 @@
-import { POSITION_MAX_AGE_MS, SHARE_NAMESPACE, type SharedTrip } from '@sameway/contracts';
+import { POSITION_MAX_AGE_MS, SHARE_NAMESPACE, VEHICLE_SHAPES, type SharedTrip } from '@sameway/contracts';
 import { Eta } from 'eta';
 import path from 'node:path';
-import { VEHICLE_SHAPES } from '../../../../../client/src/components/vehicleShapes';
 import colorsByScheme from '../../../../../client/src/theme/colors.json' with { type: 'json' };
 import type { PageData } from '../../../../share-page/pageData';
 import { createTripView } from '../../../../share-page/tripView';

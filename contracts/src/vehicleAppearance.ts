@@ -1,4 +1,5 @@
-import type { VehicleClass } from '@sameway/contracts';
+// How the app and the share page depict a vehicle.
+import type { VehicleClass, VehicleInput } from './vehicles';
 
 /** SVG path data in a 128 × 64 view box. */
 type VehicleShape = {
@@ -52,3 +53,36 @@ export const VEHICLE_SHAPES: Record<VehicleClass, VehicleShape> = {
     wheelCentersX: [28, 100],
   },
 };
+
+/** The colours that the vehicle form offers. A vehicle stores `name`. */
+export const VEHICLE_COLOURS = [
+  { name: 'White', hex: '#e9eef4' },
+  { name: 'Black', hex: '#2b3340' },
+  { name: 'Silver', hex: '#c3ccd8' },
+  { name: 'Grey', hex: '#7c8798' },
+  { name: 'Blue', hex: '#3b76e8' },
+  { name: 'Red', hex: '#dc3434' },
+  { name: 'Green', hex: '#22c55e' },
+  { name: 'Yellow', hex: '#facc15' },
+  { name: 'Orange', hex: '#f97316' },
+  { name: 'Brown', hex: '#8b5e3c' },
+  { name: 'Beige', hex: '#dcc9a6' },
+  { name: 'Purple', hex: '#8b5cf6' },
+] as const;
+
+/** Also matches a qualified name such as "Dark blue", since the API accepts any text. */
+export const findVehicleColourHex = (colour: string): string | undefined => {
+  const words = colour
+    .toLowerCase()
+    .replace('gray', 'grey')
+    .split(/[\s-]+/);
+  return VEHICLE_COLOURS.find(({ name }) => words.includes(name.toLowerCase()))?.hex;
+};
+
+/** "Green Toyota Yaris". */
+export const formatVehicle = ({
+  colour,
+  make,
+  model,
+}: Pick<VehicleInput, 'colour' | 'make' | 'model'>): string =>
+  `${colour.charAt(0).toUpperCase()}${colour.slice(1)} ${make} ${model}`;
