@@ -5,6 +5,7 @@ import { Router, type RequestHandler } from 'express';
 import { randomBytes } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { DEV_SHARE_MAP } from '../mapTiles/devShareMap';
 import { startSimulation } from '../simulation/startSimulation';
 import { createControllableTime } from '../standIns/controllableTime';
 import { startSmtpSink } from '../standIns/smtpSink';
@@ -69,6 +70,7 @@ export const startDevBackend = async (options: DevBackendOptions): Promise<void>
     logger,
     time,
     rateLimits: UNLIMITED_RATE_LIMITS,
+    shareMap: DEV_SHARE_MAP,
     middleware: [devRouter, ...middleware],
   });
   registerCleanup(server.stop);
