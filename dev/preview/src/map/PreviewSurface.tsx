@@ -1,7 +1,7 @@
 import type { MapSurfaceProps } from '@sameway/client/src/ports/MapView';
 import colorsByScheme from '@sameway/client/src/theme/colors.json';
 import fontFamilies from '@sameway/client/src/theme/fontFamilies.json';
-import { Map as MapLibreMap, type LngLat } from 'maplibre-gl';
+import { Map as MapLibreMap, type LngLat, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { MapContext } from './mapContext';
 
@@ -24,7 +24,7 @@ const createMap = (container: HTMLElement, isInteractive: boolean): MapLibreMap 
 };
 
 export const PreviewSurface = ({
-  styleUrl,
+  mapStyle,
   bounds,
   padding: { top, bottom },
   colorScheme,
@@ -34,7 +34,7 @@ export const PreviewSurface = ({
   onGesture,
   onIdle,
   children,
-}: MapSurfaceProps & { styleUrl: string }): ReactElement => {
+}: MapSurfaceProps & { mapStyle: Promise<StyleSpecification> }): ReactElement => {
   const containerRef = useRef<HTMLDivElement>(null);
   const hasFramedRef = useRef(false);
   const [map, setMap] = useState<MapLibreMap | null>(null);
@@ -84,8 +84,12 @@ export const PreviewSurface = ({
   }, [isInteractive]);
 
   useEffect(() => {
-    map?.setStyle(styleUrl);
-  }, [map, styleUrl]);
+    let isCurrent = true;
+    void mapStyle.then((style) => isCurrent && map?.setStyle(style));
+    return () => {
+      isCurrent = false;
+    };
+  }, [map, mapStyle]);
 
   useEffect(() => {
     // setPadding would abort a drag, so it waits for the end of one.
@@ -97,6 +101,8 @@ export const PreviewSurface = ({
   useEffect(() => {
     // The container has no size while another screen covers this one.
     if (!map || !bounds || map.getContainer().clientHeight === 0) return;
+    // The canvas follows the container's size a frame later, and `resizeCount` then repeats this effect.
+    if (map.getCanvas().clientHeight <= top + bottom) return;
     map.fitBounds([bounds.west, bounds.south, bounds.east, bounds.north], {
       linear: true,
       duration: hasFramedRef.current && !isMotionReduced ? CAMERA_ANIMATION_MS : 0,
