@@ -12,9 +12,11 @@ export const citySchema = z.object({
 });
 export type City = z.infer<typeof citySchema>;
 
+export const MAX_ADDRESS_QUERY_LENGTH = 120;
+
 export const addressSearchQuerySchema = coordinatesQuerySchema
   .partial()
-  .extend({ query: createTextSchema(120) });
+  .extend({ query: createTextSchema(MAX_ADDRESS_QUERY_LENGTH) });
 
 export const geocodingResultSchema = coordinatesSchema.extend({
   label: z.string(),

@@ -1,10 +1,9 @@
+import { MAX_ADDRESS_QUERY_LENGTH } from '@sameway/contracts';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { TextInput, type TextInputProps } from '../../../components/TextInput';
-
-const MAX_ADDRESS_QUERY_LENGTH = 120;
 
 type AddressInputProps = TextInputProps & {
   label: string;

@@ -64,7 +64,7 @@ export const AddressSuggestions = ({
             <SearchNotice
               icon={Search}
               title="Search the city"
-              message="Type an address, a street or the name of a place."
+              message="Type an address, a street or a place."
             />
           )}
         </>

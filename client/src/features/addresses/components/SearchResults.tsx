@@ -63,7 +63,7 @@ export const SearchResults = ({
       <SearchNotice
         icon={SearchX}
         title={`No results for “${searchedQuery}”`}
-        message="Check the spelling, or pick the spot on the map."
+        message="Check the spelling, or use the map."
       />
     );
   }

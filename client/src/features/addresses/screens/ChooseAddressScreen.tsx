@@ -7,11 +7,11 @@ import { Screen } from '../../../components/Screen';
 import { getDevicePosition } from '../../location/state/locationStore';
 import { AddressInput } from '../components/AddressInput';
 import { AddressSuggestions } from '../components/AddressSuggestions';
-import { pickOnMap, useAddressPickerRequest } from '../state/addressPickers';
+import { addressPicker, pickOnMap, usePickerRequest } from '../state/addressPickers';
 
 /** The screen of `pickAddress`. */
 export const ChooseAddressScreen = (): ReactElement => {
-  const { options, finish } = useAddressPickerRequest();
+  const { options, finish } = usePickerRequest(addressPicker);
   const [text, setText] = useState('');
   const [origin] = useState(getDevicePosition);
   if (!options) return <Redirect href="/" />;

@@ -17,7 +17,7 @@ import { goBack } from '../../navigation/navigationActions';
 import { useCities } from '../api/geocodingQueries';
 import { AddressSummary } from '../components/AddressSummary';
 import { useStopAddress } from '../hooks/useStopAddress';
-import { useMapPickerRequest, type MapPickerOptions } from '../state/addressPickers';
+import { mapPicker, usePickerRequest, type MapPickerOptions } from '../state/addressPickers';
 
 type MapPickerProps = MapPickerOptions & { onConfirm: (address: Address) => void };
 
@@ -82,6 +82,6 @@ const MapPicker = ({ kind, title, confirmLabel, start, onConfirm }: MapPickerPro
 
 /** The screen of `pickOnMap`. */
 export const PickOnMapScreen = (): ReactElement => {
-  const { options, finish } = useMapPickerRequest();
+  const { options, finish } = usePickerRequest(mapPicker);
   return options ? <MapPicker {...options} onConfirm={finish} /> : <Redirect href="/" />;
 };
