@@ -1,8 +1,7 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool, PoolClient } from 'pg';
 import { Server, type DefaultEventsMap } from 'socket.io';
 import type { Logger } from '../../ports/Logger';
-import { createPool } from '../postgres/createPool';
+import { createAdapterPool } from '../postgres/createAdapterPool';
 
 const MAX_PACKET_BYTES = 64 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
@@ -13,16 +12,6 @@ const ATTACHMENT_RETENTION_MS = 5_000;
 
 export type SocketData = { userId: string; sessionId: string };
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
-
-/** The adapter replaces a lost LISTEN connection without releasing it, which would fill the pool. */
-const releaseLostConnections = (pool: Pool): void => {
-  const acquiredClients = new Set<PoolClient>();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', (client) =>
-    client.once('end', () => setImmediate(() => acquiredClients.has(client) && client.release(true))),
-  );
-};
 
 /** With `databaseUrl`, the server exchanges messages with the other processes on that database. */
 export const createSocketServer = async (
@@ -37,9 +26,7 @@ export const createSocketServer = async (
   });
   if (databaseUrl === null) return { io, closeAdapterPool: () => Promise.resolve() };
 
-  // One connection listens. The other publishes, which keeps notifications in order.
-  const pool = createPool(databaseUrl, logger, { max: 2 });
-  releaseLostConnections(pool);
+  const { pool, close } = createAdapterPool(databaseUrl, logger);
   // Connected beforehand, so that the adapter is listening when other processes answer its first heartbeat.
   await pool.query('SELECT');
 
@@ -53,5 +40,5 @@ export const createSocketServer = async (
       },
     }),
   );
-  return { io, closeAdapterPool: () => pool.end() };
+  return { io, closeAdapterPool: close };
 };
