@@ -5,6 +5,8 @@ export type DatabaseProxy = {
   url: string;
   /** Closes every connection, and each new one, until `restore`. */
   cut: () => void;
+  /** Silences every open connection for good, and each new one until `restore`, without closing any. */
+  stall: () => void;
   restore: () => void;
   stop: () => void;
 };
@@ -13,17 +15,17 @@ export const startDatabaseProxy = async (databaseUrl: string): Promise<DatabaseP
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port || 5432) };
   const sockets = new Set<Socket>();
-  let isCut = false;
+  let state: 'forwarding' | 'cut' | 'stalled' = 'forwarding';
 
   const forward = (source: Socket, destination: Socket): void => {
     sockets.add(source);
     source.on('error', () => destination.destroy());
     source.on('close', () => sockets.delete(source));
-    source.pipe(destination);
+    if (state === 'forwarding') source.pipe(destination);
   };
 
   const server = createServer({ noDelay: true }, (client) => {
-    if (isCut) return void client.destroy();
+    if (state === 'cut') return void client.destroy();
     const upstream = connect({ ...target, noDelay: true });
     forward(client, upstream);
     forward(upstream, client);
@@ -32,14 +34,18 @@ export const startDatabaseProxy = async (databaseUrl: string): Promise<DatabaseP
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   const cut = (): void => {
-    isCut = true;
+    state = 'cut';
     for (const socket of sockets) socket.destroy();
   };
 
   return {
     url: url.href,
     cut,
-    restore: () => (isCut = false),
+    stall: () => {
+      state = 'stalled';
+      for (const socket of sockets) socket.unpipe();
+    },
+    restore: () => (state = 'forwarding'),
     stop: () => {
       cut();
       server.close();
