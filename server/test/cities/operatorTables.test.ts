@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { after, before, test } from 'node:test';
+import { readSqlExamples } from '../operations/readSqlExamples';
 import { createImportFixture, type ImportFixture } from './importFixture';
 
 let fixture: ImportFixture;
@@ -83,10 +82,7 @@ for (const amount of ['-0.01', 'NaN']) {
 }
 
 test('the SQL in docs/cities.md configures and activates a city', async () => {
-  const manual = await readFile(join(import.meta.dirname, '../../../docs/cities.md'), 'utf8');
-
-  for (const [, statement = ''] of manual.matchAll(/```sql\n([^`]+)```/g))
-    await fixture.pool.query(statement);
+  for (const statement of await readSqlExamples('cities.md')) await fixture.pool.query(statement);
 
   const { active, durationFactor, fareRates, center } = await fixture.getCity('Leipzig');
   assert.deepEqual(
