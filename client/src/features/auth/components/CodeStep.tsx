@@ -3,6 +3,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { FailureBanner } from '../../../components/FailureBanner';
 import { CodeInput } from '../../../components/CodeInput';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -11,7 +12,6 @@ import { formatElapsedTime } from '../../../format/duration';
 import { formatPhone } from '../../../format/phone';
 import { useIsOffline } from '../../connectivity/connectivityHooks';
 import { useCodeEntry, type CodeEntryOptions } from '../hooks/useCodeEntry';
-import { FailureBanner } from './FailureBanner';
 import { StepHeading } from './StepHeading';
 
 export const CodeStep = (options: CodeEntryOptions): ReactElement => {

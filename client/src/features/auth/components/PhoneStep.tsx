@@ -3,12 +3,12 @@ import { codeRequestSchema } from '@sameway/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
+import { FailureBanner } from '../../../components/FailureBanner';
 import { PhoneField } from '../../../components/PhoneField';
 import { Screen } from '../../../components/Screen';
 import { useServices } from '../../../runtime/runtimeContext';
 import { useIsOffline } from '../../connectivity/connectivityHooks';
 import { useRequestCode } from '../api/authMutations';
-import { FailureBanner } from './FailureBanner';
 import { StepHeading } from './StepHeading';
 
 type PhoneStepProps = {

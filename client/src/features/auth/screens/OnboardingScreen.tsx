@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { FailureBanner } from '../../../components/FailureBanner';
 import { FormTextField } from '../../../components/FormTextField';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
@@ -16,7 +17,6 @@ import { formatPhone } from '../../../format/phone';
 import { useIsOffline } from '../../connectivity/connectivityHooks';
 import { useCurrentUser, useSession } from '../../session/sessionHooks';
 import { useCompleteOnboarding } from '../api/authMutations';
-import { FailureBanner } from '../components/FailureBanner';
 import { RolePicker } from '../components/RolePicker';
 import { StepHeading } from '../components/StepHeading';
 

@@ -58,7 +58,7 @@ export const useVehicleForm = (): VehicleForm => {
   };
 
   const getFailureMessage = (): string | null => {
-    if (Object.keys(formState.errors).length > 0) return 'Check the marked details above.';
+    if (Object.keys(formState.errors).length > 0) return 'Check the details marked in red.';
     if (detailsSaving.error) return getErrorMessage(detailsSaving.error);
     if (photoSaving.error) return `Saved, except for the photo. ${getErrorMessage(photoSaving.error)}`;
     return null;

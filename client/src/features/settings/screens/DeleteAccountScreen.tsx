@@ -1,20 +1,21 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { showDialog } from '../../../components/dialogStore';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListGroup } from '../../../components/ListGroup';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toastStore';
-import { getErrorMessage } from '../../connectivity/errorMessages';
 import { openRide } from '../../navigation/navigationActions';
 import { useActiveRide } from '../../ride/rideQueries';
 import { useDeleteAccount } from '../api/accountMutations';
 import { DeletionSummary } from '../components/DeletionSummary';
 import { ExportRow } from '../components/ExportRow';
-import { ScreenIntro } from '../components/ScreenIntro';
+import { showFailureToast } from '../components/showFailureToast';
 
 const DeletionRefusal = ({ rideId }: { rideId: string }): ReactElement => (
   <>
@@ -40,23 +41,20 @@ const DeletionAction = (): ReactElement => {
       icon: Trash2,
     });
     if (!isConfirmed) return;
-    // Success unmounts this screen, which would drop a callback given to `mutate`. `deletion.error` shows a failure.
+    // Success unmounts this screen, which would drop a callback given to `mutate`.
     await deletion.mutateAsync().then(
       () => showToast('Your account has been deleted', { tone: 'success' }),
-      () => undefined,
+      (error: unknown) => showFailureToast('Your account wasn’t deleted', error),
     );
   };
 
   return (
-    <>
-      {deletion.error && <Banner tone="danger" message={getErrorMessage(deletion.error)} />}
-      <Button
-        label="Delete my account"
-        variant="danger"
-        isLoading={deletion.isPending}
-        onPress={() => void confirmDeletion()}
-      />
-    </>
+    <Button
+      label="Delete my account"
+      variant="danger"
+      isLoading={deletion.isPending}
+      onPress={() => void confirmDeletion()}
+    />
   );
 };
 
@@ -67,11 +65,17 @@ export const DeleteAccountScreen = (): ReactElement => {
       title="Delete account"
       footer={activeRide ? <DeletionRefusal rideId={activeRide.id} /> : <DeletionAction />}
     >
-      <ScreenIntro
-        artwork={<IconCircle icon={UserRoundX} tone="danger" size="medium" />}
-        title="This can’t be undone"
-        message="You can sign up again with the same number, as a new account."
-      />
+      <View className="flex-row items-center gap-3">
+        <IconCircle icon={UserRoundX} tone="danger" size="medium" />
+        <View className="flex-1">
+          <Text role="heading" variant="subheading">
+            This can’t be undone
+          </Text>
+          <Text variant="caption" tone="muted">
+            You can sign up again with the same number, as a new account.
+          </Text>
+        </View>
+      </View>
       <DeletionSummary />
       <ListGroup title="Before you go">
         <ExportRow />

@@ -1,6 +1,7 @@
 import { MAX_TRUSTED_CONTACT_COUNT, type TrustedContact } from '@sameway/contracts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
@@ -36,7 +37,13 @@ export const TrustedContactsScreen = (): ReactElement => {
       return (
         <ErrorState message={getErrorMessage(error)} isRetrying={isFetching} onRetry={() => void refetch()} />
       );
-    if (!contacts) return <ListRowsSkeleton label="Loading contacts" rowCount={3} />;
+    if (!contacts)
+      return (
+        <View className="gap-8">
+          <ScreenIntro {...INTRO} />
+          <ListRowsSkeleton label="Loading contacts" rowCount={3} />
+        </View>
+      );
     if (contacts.length === 0) return <EmptyState {...INTRO} />;
     return (
       <>

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
@@ -46,22 +47,26 @@ export const VehicleScreen = (): ReactElement => {
     >
       <VehiclePreview control={control} />
       <ColourField control={control} />
-      <FormTextField
-        {...TEXT_FIELD_PROPS}
-        control={control}
-        name="make"
-        label="Make"
-        placeholder="For example, Toyota"
-        onSubmitEditing={() => focusField('model')}
-      />
-      <FormTextField
-        {...TEXT_FIELD_PROPS}
-        control={control}
-        name="model"
-        label="Model"
-        placeholder="For example, Yaris"
-        onSubmitEditing={() => focusField('plate')}
-      />
+      <View className="flex-row gap-3">
+        <FormTextField
+          {...TEXT_FIELD_PROPS}
+          control={control}
+          name="make"
+          label="Make"
+          placeholder="e.g. Toyota"
+          className="flex-1"
+          onSubmitEditing={() => focusField('model')}
+        />
+        <FormTextField
+          {...TEXT_FIELD_PROPS}
+          control={control}
+          name="model"
+          label="Model"
+          placeholder="e.g. Yaris"
+          className="flex-1"
+          onSubmitEditing={() => focusField('plate')}
+        />
+      </View>
       <FormTextField
         {...TEXT_FIELD_PROPS}
         control={control}

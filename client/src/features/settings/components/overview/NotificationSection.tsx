@@ -35,7 +35,7 @@ export const NotificationSection = ({ isDriver }: { isDriver: boolean }): ReactE
   <View>
     <SectionHeader title="Notifications" />
     <PermissionHint />
-    <ListGroup footnote={isDriver ? 'Ride requests always reach you while you’re online.' : undefined}>
+    <ListGroup footnote={isDriver ? 'These switches never silence ride requests.' : undefined}>
       <PreferenceRow
         name="pushRideUpdates"
         icon={Bell}

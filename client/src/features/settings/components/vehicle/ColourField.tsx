@@ -1,4 +1,4 @@
-import type { VehicleInput } from '@sameway/contracts';
+import { findVehicleColourHex, VEHICLE_COLOURS, type VehicleInput } from '@sameway/contracts';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -6,7 +6,6 @@ import { Pressable, View } from 'react-native';
 import { FieldError } from '../../../../components/FieldError';
 import { FieldLabel } from '../../../../components/FieldLabel';
 import { Text } from '../../../../components/Text';
-import { findVehicleColourHex, VEHICLE_COLOURS } from '../../../../components/vehicleColours';
 
 type ColourSwatchProps = { name: string; hex: string; isSelected: boolean; onPress: () => void };
 

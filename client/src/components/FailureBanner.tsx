@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components/Banner';
-import { getErrorMessage, hasErrorCode, isTransientError } from '../../connectivity/errorMessages';
+import { getErrorMessage, hasErrorCode, isTransientError } from '../features/connectivity/errorMessages';
+import { Banner } from './Banner';
 
 export const FailureBanner = ({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement => {
   const isRetryable = isTransientError(error) && !hasErrorCode(error, 'rate_limited');

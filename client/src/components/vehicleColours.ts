@@ -1,1 +1,0 @@
-export { findVehicleColourHex, VEHICLE_COLOURS } from '@sameway/contracts';

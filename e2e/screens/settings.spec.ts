@@ -1,0 +1,152 @@
+import type { Page } from '@playwright/test';
+import { captureScreen } from '../fixtures/captureScreen';
+import { choosePhoto, createPortraitPhoto, createVehiclePhoto } from '../fixtures/photos';
+import { expect, test } from '../fixtures/test';
+
+const LONG_NAME = 'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley III.';
+const WITH_SMALL_PHONE = { includesSmallPhone: true };
+
+const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const pressButton = (page: Page, name: string | RegExp) => getButton(page, name).click();
+const fillField = (page: Page, name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
+
+const closeDialog = async (page: Page, buttonName: string) => {
+  await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+};
+
+/** Scrolls `text` into view first. */
+const captureWithText = async (page: Page, text: string | RegExp, name: string, options = {}) => {
+  await page.getByText(text).filter({ visible: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, name, options);
+};
+
+test.use({
+  serverOptions: {
+    env: {
+      SUPPORT_URL: 'https://sameway.test/support',
+      PRIVACY_POLICY_URL: 'https://sameway.test/privacy',
+      TERMS_URL: 'https://sameway.test/terms',
+    },
+  },
+});
+
+test('a rider’s settings and profile', async ({ backend, openApp }) => {
+  const { page } = await openApp(await backend.createRider(), { path: '/settings' });
+  await captureWithText(page, 'Drivers see you as Maya', 'rider', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Sign out', 'rider-end');
+
+  await pressButton(page, 'Switch to driving');
+  await captureWithText(page, 'Switch to driving?', 'role-switch');
+  await closeDialog(page, 'Cancel');
+
+  await pressButton(page, 'About Sameway');
+  await captureWithText(page, 'Privacy policy', 'about');
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, 'Delete account');
+  await captureWithText(page, 'This can’t be undone', 'delete-account', WITH_SMALL_PHONE);
+  await pressButton(page, 'Delete my account');
+  await captureWithText(page, 'Delete your account?', 'delete-account-confirmation');
+  await closeDialog(page, 'Keep my account');
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, /^Profile/);
+  await captureWithText(page, 'Add a photo', 'profile');
+  await choosePhoto(getButton(page, 'Add a photo'), await createPortraitPhoto());
+  await choosePhoto(getButton(page, 'Change photo'), Buffer.from('not an image'));
+  await fillField(page, 'Your name', LONG_NAME);
+  await captureWithText(page, /couldn’t read that photo/, 'profile-photo-refused', WITH_SMALL_PHONE);
+
+  await pressButton(page, 'Save name');
+  await captureWithText(page, LONG_NAME, 'rider-long-name', WITH_SMALL_PHONE);
+});
+
+test('loading, failure and trusted contacts', async ({ backend, openApp }) => {
+  const rider = await backend.createRider();
+  const pendingAborts: (() => Promise<void>)[] = [];
+  const { page, setOffline } = await openApp(rider, {
+    path: '/settings',
+    device: { pushPermission: 'denied', regionCode: 'SE' },
+    prepare: (app) =>
+      app.page.route(/\/me\/(privacy|trusted-contacts)/, (route) => {
+        pendingAborts.push(() => route.abort());
+      }),
+  });
+  await captureWithText(page, 'Notifications are off', 'loading');
+
+  await pressButton(page, 'Trusted contacts');
+  await expect(page.getByRole('progressbar', { name: 'Loading contacts' })).toBeVisible();
+  await captureScreen(page, 'contacts-loading');
+
+  await setOffline(true);
+  await page.unrouteAll();
+  await Promise.allSettled(pendingAborts.map((abort) => abort()));
+  await captureWithText(page, 'That didn’t load', 'contacts-error');
+  await pressButton(page, /^Back$/);
+  await captureWithText(page, 'Your settings didn’t load', 'error');
+
+  await setOffline(false);
+  await pressButton(page, 'Trusted contacts');
+  await captureWithText(page, 'Never ride alone', 'contacts-empty');
+
+  await pressButton(page, 'Add a contact');
+  await fillField(page, 'Name', LONG_NAME);
+  await pressButton(page, 'Save contact');
+  await captureWithText(page, 'Enter a valid phone number', 'contact-invalid', WITH_SMALL_PHONE);
+
+  for (const [index, name] of ['Mum', 'Elin Berg', 'Jonas', 'Priya Nair'].entries()) {
+    await rider.call('addTrustedContact', { body: { name, phone: `+4670174061${index}` } });
+  }
+  await fillField(page, 'Phone number', '0701740605');
+  await pressButton(page, 'Save contact');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureWithText(page, '5 of 5 contacts', 'contacts-full', WITH_SMALL_PHONE);
+
+  await pressButton(page, /^Elin Berg/);
+  await captureWithText(page, 'Edit contact', 'contact-edit');
+});
+
+test('a new driver’s vehicle', async ({ backend, openApp }) => {
+  const user = await backend.createRider({ displayName: 'Daniel Okafor' });
+  await user.call('updateProfile', { body: { role: 'driver' } });
+  const { page } = await openApp(user, { path: '/settings', device: { pushPermission: 'undetermined' } });
+  await captureWithText(page, 'Riders see you as Daniel', 'driver-without-vehicle');
+
+  await pressButton(page, /^Vehicle/);
+  await captureWithText(page, 'Riders will look for this car', 'vehicle-empty', WITH_SMALL_PHONE);
+  await pressButton(page, 'Save vehicle');
+  await captureWithText(page, 'Choose the colour', 'vehicle-invalid');
+
+  await page.getByRole('radio', { name: 'Blue' }).click();
+  await fillField(page, 'Make', 'Mercedes-Benz');
+  await fillField(page, 'Model', 'E 300 de All-Terrain Estate');
+  await fillField(page, 'Number plate', 'KM 482 TX');
+  await page.getByRole('radio', { name: 'Comfort' }).click();
+  await captureWithText(page, /^Blue Mercedes/, 'vehicle-filled', WITH_SMALL_PHONE);
+
+  await choosePhoto(getButton(page, 'Add a photo'), await createVehiclePhoto());
+  await captureWithText(page, 'Change photo', 'vehicle-photo');
+
+  await pressButton(page, 'Save vehicle');
+  await captureWithText(page, 'Comfort · KM 482 TX', 'driver', WITH_SMALL_PHONE);
+});
+
+test('refusals during a ride', async ({ createRideIn, openApp }) => {
+  const { driver } = await createRideIn('accepted');
+  const { page } = await openApp(driver);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Leave this screen');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await pressButton(page, 'Switch to riding');
+  await captureWithText(page, 'You have a ride in progress', 'role-switch-refused');
+  await closeDialog(page, 'Close');
+
+  await pressButton(page, /^Vehicle/);
+  await captureWithText(page, /can’t change your vehicle/, 'vehicle-refused');
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, 'Delete account');
+  await captureWithText(page, /can’t delete your account/, 'delete-account-refused', WITH_SMALL_PHONE);
+});
