@@ -32,6 +32,10 @@
       textarea:focus {
         outline: none;
       }
+      /* On a phone, a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       @media (min-width: 600px) {
         html body {
           width: 390px;
