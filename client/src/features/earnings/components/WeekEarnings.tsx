@@ -1,4 +1,5 @@
 import type { Earnings } from '@sameway/contracts';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState, type ReactElement } from 'react';
 import { View, type RefreshControlProps } from 'react-native';
 import { Chip } from '../../../components/Chip';
@@ -14,15 +15,15 @@ import { buildEarningsRows } from '../core/earningsRows';
 import { listCurrencies } from '../core/earningsTotals';
 import { EarningsSummary } from './EarningsSummary';
 
-const NoEarnings = ({ title, includesToday }: { title: string; includesToday: boolean }): ReactElement =>
+const NoEarnings = ({ includesToday }: { includesToday: boolean }): ReactElement =>
   includesToday ? (
     <EmptyState
-      title={title}
+      title="Nothing earned yet"
       message="Fares add up here as you confirm them."
       action={{ label: 'Start driving', onPress: goHome }}
     />
   ) : (
-    <EmptyState title={title} message="Choose another day or week to see its rides." />
+    <EmptyState icon={CalendarSearch} title="No rides in this period" message="Choose another day or week." />
   );
 
 type WeekEarningsProps = {
@@ -38,10 +39,7 @@ export const WeekEarnings = ({ earnings, weekOffset, refreshControl }: WeekEarni
   const currencies = listCurrencies(earnings);
   const currency = selectedCurrency ?? currencies[0];
   const emptyState = (
-    <NoEarnings
-      title={selectedDate === null ? 'No rides this week' : 'No rides on this day'}
-      includesToday={selectedDate === null ? weekOffset === 0 : selectedDate === earnings.today}
-    />
+    <NoEarnings includesToday={selectedDate === null ? weekOffset === 0 : selectedDate === earnings.today} />
   );
   if (currency === undefined) return emptyState;
 

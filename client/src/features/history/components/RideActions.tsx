@@ -1,7 +1,7 @@
 import { getChatAccess, type Payment, type Ride } from '@sameway/contracts';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -45,7 +45,9 @@ export const RideActions = ({ ride }: { ride: Ride }): ReactElement | null => {
             onPress={() => router.push(`/ride/${ride.id}/chat`)}
           />
         )}
-        {payment && <ListRow icon={Receipt} title="Share receipt" onPress={() => shareReceipt(payment)} />}
+        {payment && (
+          <ListRow icon={ReceiptText} title="Share receipt" onPress={() => shareReceipt(payment)} />
+        )}
       </ListGroup>
     </View>
   );

@@ -70,10 +70,10 @@ export const RideCard = ({ ride, currentRole }: RideCardProps): ReactElement => 
 
   return (
     <Card onPress={isRideReadable(ride) ? () => openRideFromHistory(ride) : undefined} className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <VehicleArtwork vehicleClass={ride.class} width={56} isGreyed={ride.status === 'expired'} />
+      <View className="flex-row items-center gap-2.5">
+        <VehicleArtwork vehicleClass={ride.class} width={52} isGreyed={ride.status === 'expired'} />
         <View className="flex-1 gap-1">
-          <View className="flex-row items-start gap-2">
+          <View className="min-h-6 flex-row items-center gap-1.5">
             <Text weight="bold" className="flex-1">
               {formatTime(ride.requestedAt)} · {VEHICLE_CLASS_NAMES[ride.class]}
               {roleText}

@@ -24,7 +24,7 @@ export const PaymentConfirmation = ({ payment }: { payment: Payment }): ReactEle
   const disputePayment = async (): Promise<void> => {
     const isConfirmed = await showDialog({
       title: 'Report as not paid?',
-      message: `${formatMoney(payment.amount, payment.currency)} will show as disputed for you and the rider. You can still confirm it later.`,
+      message: `${formatMoney(payment.amount, payment.currency)} will show as disputed for you and the rider. You can still confirm it from History.`,
       confirmLabel: 'Report not paid',
       isDestructive: true,
     });

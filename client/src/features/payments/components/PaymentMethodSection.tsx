@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '@sameway/contracts';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { showDialog } from '../../../components/dialogStore';
 import { IconButton } from '../../../components/IconButton';
@@ -9,15 +9,13 @@ import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toastStore';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { useRemoveCardLabel, useSetDefaultPaymentMethod } from '../api/paymentMethodQueries';
-import { AddCardSheet } from './AddCardSheet';
 import { PaymentMethodList } from './PaymentMethodList';
 
 const showFailure = (title: string, error: Error): void =>
   showToast(getErrorMessage(error), { tone: 'danger', title });
 
-/** Adds and removes card labels, and chooses the default method. */
-export const PaymentMethodSection = (): ReactElement => {
-  const [isAddingCard, setIsAddingCard] = useState(false);
+/** Chooses the default method and removes card labels. */
+export const PaymentMethodSection = ({ onAddPress }: { onAddPress: () => void }): ReactElement => {
   const defaultChange = useSetDefaultPaymentMethod();
   const removal = useRemoveCardLabel();
 
@@ -43,7 +41,7 @@ export const PaymentMethodSection = (): ReactElement => {
           defaultChange.isPending ? id === defaultChange.variables : isDefault
         }
         onSelect={setDefault}
-        onAddPress={() => setIsAddingCard(true)}
+        onAddPress={onAddPress}
         renderTrailing={(method) =>
           method.type === 'card_label' && (
             <IconButton
@@ -60,11 +58,6 @@ export const PaymentMethodSection = (): ReactElement => {
       <Text variant="caption" tone="muted" className="px-1 pt-2">
         Tap one to make it your default. You pay your driver directly: Sameway never charges a card.
       </Text>
-      <AddCardSheet
-        isOpen={isAddingCard}
-        onClose={() => setIsAddingCard(false)}
-        onAdd={({ label }) => showToast(`${label} added`, { tone: 'success' })}
-      />
     </View>
   );
 };

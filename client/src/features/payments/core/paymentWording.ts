@@ -38,7 +38,7 @@ const FARE_EXPLANATIONS: Record<Role, TextByStatus> = {
   driver: {
     pending: 'You haven’t confirmed the payment yet.',
     paid: 'You confirmed the payment.',
-    disputed: 'You reported this as not paid. If it’s paid later, confirm it from History.',
+    disputed: 'You reported this as not paid. You can still confirm it if it’s paid later.',
   },
 };
 

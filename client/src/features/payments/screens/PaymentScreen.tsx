@@ -1,5 +1,5 @@
-import Receipt from 'lucide-react-native/icons/receipt';
-import type { ReactElement } from 'react';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactElement } from 'react';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
@@ -7,11 +7,13 @@ import { ListRowsSkeleton } from '../../../components/ListRowsSkeleton';
 import { RecordList } from '../../../components/RecordList';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { showToast } from '../../../components/toastStore';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { formatDate } from '../../../format/time';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { usePaymentMethods } from '../api/paymentMethodQueries';
 import { usePastCharges } from '../api/paymentQueries';
+import { AddCardSheet } from '../components/AddCardSheet';
 import { PaymentMethodSection } from '../components/PaymentMethodSection';
 import { PaymentRow } from '../components/PaymentRow';
 
@@ -21,7 +23,7 @@ const ChargesPlaceholder = (): ReactElement => {
     return (
       <Card>
         <EmptyState
-          icon={Receipt}
+          icon={ReceiptText}
           title="No charges yet"
           message="The fare of each ride you take will be listed here."
         />
@@ -33,6 +35,7 @@ const ChargesPlaceholder = (): ReactElement => {
 };
 
 export const PaymentScreen = (): ReactElement => {
+  const [isAddingCard, setIsAddingCard] = useState(false);
   const chargesQuery = usePastCharges();
   const refreshControl = useRefreshControl(chargesQuery.refetch, usePaymentMethods().refetch);
   const charges = chargesQuery.data ?? [];
@@ -45,7 +48,7 @@ export const PaymentScreen = (): ReactElement => {
         refreshControl={refreshControl}
         ListHeaderComponent={
           <>
-            <PaymentMethodSection />
+            <PaymentMethodSection onAddPress={() => setIsAddingCard(true)} />
             <SectionHeader title="Past charges" />
           </>
         }
@@ -58,6 +61,12 @@ export const PaymentScreen = (): ReactElement => {
             isLast={index === charges.length - 1}
           />
         )}
+      />
+      {/* Inside the list, its scroll view would take the first tap on the sheet to dismiss the keyboard. */}
+      <AddCardSheet
+        isOpen={isAddingCard}
+        onClose={() => setIsAddingCard(false)}
+        onAdd={({ label }) => showToast(`${label} added`, { tone: 'success' })}
       />
     </Screen>
   );

@@ -10,19 +10,15 @@ import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatMoney } from '../../../format/money';
 import { ChargeBreakdown } from '../../payments/components/ChargeBreakdown';
-import {
-  explainPaymentStatus,
-  PAYMENT_STATUSES,
-  summarizeFarePayment,
-} from '../../payments/core/paymentWording';
-import { describeArrival } from '../core/arrival';
+import { explainPaymentStatus, PAYMENT_STATUSES } from '../../payments/core/paymentWording';
+import { describeArrival, describeArrivalPayment } from '../core/arrival';
 
 export type CompletedRideProps = { ride: Ride; payment: Payment };
 
 type FareSummaryProps = CompletedRideProps & { dismissAction?: ButtonAction };
 
 export const FareSummary = ({ ride, payment, dismissAction }: FareSummaryProps): ReactElement => {
-  const statusText = summarizeFarePayment(payment, ride.viewerRole);
+  const statusText = describeArrivalPayment(ride, payment);
   useAnnouncement(statusText);
   return (
     <View className="gap-4">

@@ -13,6 +13,7 @@ import { showToast } from '../../../components/toastStore';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { goBack } from '../../navigation/navigationActions';
+import { useActiveRide, usePendingOffer } from '../../ride/rideQueries';
 import { useRateRide, useSkipRating } from '../api/ratingMutations';
 import { getCounterpartName } from '../core/counterpartName';
 import { listRatingTags } from '../core/ratingTags';
@@ -29,7 +30,10 @@ export const RatingStep = ({ ride, payment }: CompletedRideProps): ReactElement 
   });
   const [stars, tags = [], comment = ''] = useWatch({ control, name: ['stars', 'tags', 'comment'] });
   const hasComment = comment.trim() !== '';
-  const disableGuard = useDiscardGuard(hasComment);
+  const pendingOffer = usePendingOffer();
+  const activeRide = useActiveRide();
+  // An accepted offer replaces this screen with the ride, and no dialog may delay that.
+  const disableGuard = useDiscardGuard(hasComment && pendingOffer === null && activeRide === null);
 
   const leaveScreen = (): void => {
     disableGuard();
@@ -62,7 +66,7 @@ export const RatingStep = ({ ride, payment }: CompletedRideProps): ReactElement 
       footer={
         <>
           {submission.error && (
-            <Banner tone="danger" title="Rating not sent" message={getErrorMessage(submission.error)} />
+            <Banner tone="danger" message={`Rating not sent. ${getErrorMessage(submission.error)}`} />
           )}
           <Button
             label="Submit rating"
