@@ -1,7 +1,7 @@
 import type { MapSurfaceProps } from '@sameway/client/src/ports/MapView';
 import colorsByScheme from '@sameway/client/src/theme/colors.json';
 import fontFamilies from '@sameway/client/src/theme/fontFamilies.json';
-import { Map as MapLibreMap, type LngLat, type StyleSpecification } from 'maplibre-gl';
+import { AJAXError, Map as MapLibreMap, type LngLat, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { MapContext } from './mapContext';
 
@@ -20,6 +20,10 @@ const createMap = (container: HTMLElement, isInteractive: boolean): MapLibreMap 
     fadeDuration: 0,
   });
   map.touchZoomRotate.disableRotation();
+  map.on('error', ({ error }) => {
+    // Status 0 is a tile that was requested while offline.
+    if (!(error instanceof AJAXError && error.status === 0)) console.error(error);
+  });
   return map;
 };
 
