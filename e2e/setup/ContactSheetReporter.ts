@@ -12,7 +12,7 @@ const SHEET_STYLE = `
   body { display: grid; grid-template-columns: repeat(4, 390px); gap: 20px; width: max-content; margin: 0;
     padding: 20px; background: #94a3b8; font: 600 16px sans-serif }
   figure { margin: 0 }
-  img { margin-top: 6px; border-radius: 20px }`;
+  img { max-width: 100%; margin-top: 6px; border-radius: 20px }`;
 
 const renderFigure = async (screenshotPath: string): Promise<string> => {
   const source = `data:image/png;base64,${await readFile(screenshotPath, 'base64')}`;

@@ -60,8 +60,7 @@ const describeStatus = (status: TripView['states']['status'], driverName: string
     in_progress: { title: 'Trip in progress', subtitle: 'Heading to the drop-off point' },
     ended: {
       title: 'Trip ended',
-      subtitle:
-        'The ride is over, or the rider stopped sharing it. To follow along again, ask for a new link.',
+      subtitle: 'The ride is over, or the rider stopped sharing it. If it’s still going, ask for a new link.',
     },
   })[status];
 

@@ -17,6 +17,13 @@ body {
   -webkit-text-size-adjust: 100%;
 }
 
+/* A shadow alone does not separate two dark surfaces. */
+@media (prefers-color-scheme: dark) {
+  body {
+    --floatingShadow: 0 0 0 1px var(--border), 0 4px 16px rgb(2 6 23 / 40%);
+  }
+}
+
 [hidden] {
   display: none !important;
 }
@@ -95,6 +102,14 @@ body:not([data-signal='live']) .signal {
 
   &::before {
     background: currentColor;
+  }
+}
+
+@media (max-width: 359px) {
+  .brand,
+  .signal {
+    gap: 6px;
+    padding-inline: 10px;
   }
 }
 

@@ -92,6 +92,7 @@ main {
     padding: 32px 24px 24px;
     border-radius: 28px;
     text-align: center;
+    text-wrap: balance;
   }
 
   h1 {

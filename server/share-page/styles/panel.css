@@ -25,7 +25,7 @@ h1 {
   gap: 6px;
   padding: 0;
   color: var(--muted);
-  font-size: 0.75rem;
+  font-size: clamp(0.6875rem, 3.2vw, 0.75rem);
   list-style: none;
 
   li::before {
@@ -91,6 +91,10 @@ h1 {
 }
 
 .driver-name {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
   font-size: 1.0625rem;
   font-weight: 700;
   line-height: 1.25;
