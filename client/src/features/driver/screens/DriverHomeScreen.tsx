@@ -23,7 +23,7 @@ export const DriverHomeScreen = (): ReactElement => {
   const shift = useShift();
   // The sheet explains a missing permission, so the banner is needed only for a lost signal.
   const isSignalLost = useLocationStatus() === 'unavailable';
-  // Home stays mounted under a whole ride, and its map must not animate there.
+  // Home stays mounted under a whole ride, where it must neither animate its map nor repeat announcements.
   const isFocused = useIsFocused();
   const isReady = status === 'online' || status === 'offline';
 
@@ -44,7 +44,7 @@ export const DriverHomeScreen = (): ReactElement => {
     >
       <View className="gap-3">
         <StatusHeader status={status} />
-        <DelayedTransitionsBanner />
+        {isFocused && <DelayedTransitionsBanner />}
         {status === 'online' && <NotificationWarning />}
         {isReady && (
           <ListGroup>

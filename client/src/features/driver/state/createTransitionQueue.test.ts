@@ -115,6 +115,16 @@ test('sends the unsent fixes with the tap', async (context) => {
   ]);
 });
 
+test('omits an unsent fix whose age the server would refuse', async (context) => {
+  const fixture = await createFixture(context, 'in_progress');
+  setTracedRideId(RIDE_ID);
+  appendUnsentFixes([{ lat: 51, lng: 12, heading: null, accuracyMeters: 5, timestampMs: 0 }]);
+
+  await fixture.enqueue('completed');
+
+  assert.deepEqual(fixture.received[0]?.positions, []);
+});
+
 test('retries after a server fault', async (context) => {
   const fixture = await createFixture(context, 'in_progress');
   const { completeRide } = fixture.server.routes;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceFix } from '../../../ports/LocationService';
 import type { KeyValueStorage } from '../../../ports/Storage';
-import { isFixAfter, toPositionFix } from '../core/fixes';
+import { isFixAfter, isValidFix, toPositionFix } from '../core/fixes';
 
 const STORAGE_KEY = 'location.unsentFixes';
 
@@ -49,7 +49,8 @@ export const sendWithUnsentFixes = async <Result>(
   send: (positions: PositionFix[]) => Promise<Result>,
 ): Promise<Result> => {
   const sentFixes = new Set(bufferStore.getState().fixes);
-  const result = await send([...sentFixes].map(toPositionFix));
+  // A correction of the device's clock can put the age of a buffered fix out of range.
+  const result = await send([...sentFixes].filter(isValidFix).map(toPositionFix));
   bufferStore.setState(({ fixes }) => ({ fixes: fixes.filter((fix) => !sentFixes.has(fix)) }));
   return result;
 };
