@@ -1,5 +1,6 @@
 import { coarsenCoordinates, type City, type Coordinates, type GeocodingResult } from '@sameway/contracts';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useApi } from '../../../runtime/runtimeContext';
 import { toCoordinates } from '../core/addresses';
 
@@ -36,6 +37,8 @@ export const useReverseGeocoding = (position: Coordinates | null): UseQueryResul
   return useQuery({
     queryKey: ['geocoding', 'reverse', query],
     queryFn: query ? async () => (await api('reverseGeocode', { query })).items[0] ?? null : skipToken,
+    // Home stays mounted under a ride, when the device's position must not be looked up.
+    enabled: useIsFocused(),
     staleTime: CITY_DATA_STALE_TIME_MS,
   });
 };

@@ -93,7 +93,9 @@ export const MapSheet = ({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onChange={(newIndex, position) => {
-        if (position > 0) setIsCollapsed(newIndex < EXPANDED_INDEX);
+        // The index is negative when the content changed height during a move, leaving the sheet off its snap points.
+        if (newIndex < COLLAPSED_INDEX) restoreIndex();
+        else if (position > 0) setIsCollapsed(newIndex === COLLAPSED_INDEX);
       }}
     >
       <BottomSheetScrollView

@@ -60,7 +60,7 @@ export const DestinationPanel = ({ pickup, drivers }: Pick<HomeArea, 'pickup' | 
         </Text>
       )}
       <ShortcutChips pickup={pickup} />
-      <View className="-mt-1">
+      <View className="-mt-2">
         {recentDestinations.slice(0, RECENT_DESTINATION_COUNT).map((address) => (
           <AddressOption
             key={getAddressKey(address)}

@@ -31,7 +31,9 @@ export const PanelNotice = ({
           {title}
         </Text>
       </View>
-      <Text tone="muted">{message}</Text>
+      <Text tone="muted" className="pb-1">
+        {message}
+      </Text>
       {children}
     </View>
   );

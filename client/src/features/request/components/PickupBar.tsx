@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -16,10 +15,8 @@ import { choosePickup, useRideDraft } from '../state/rideDraft';
 export const PickupBar = ({ pickup, isLocating }: Pick<HomeArea, 'pickup' | 'isLocating'>): ReactElement => {
   const isChosen = useRideDraft((draft) => draft.chosenPickup !== null);
   const hasCurrentPosition = useRideDraft((draft) => draft.currentPosition !== null);
-  // Home stays mounted under a ride, when the device's position must not be looked up.
-  const isFocused = useIsFocused();
   const unnamedLabel = isChosen ? 'Pinned location' : 'Current location';
-  const address = useStopAddress(isFocused ? pickup : null, unnamedLabel);
+  const address = useStopAddress(pickup, unnamedLabel);
   const prompt = isLocating ? 'Finding your location…' : 'Set your pickup';
   const label = pickup ? (address?.label ?? unnamedLabel) : prompt;
   const canReset = isChosen && hasCurrentPosition;

@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Chip } from '../../../components/Chip';
@@ -33,8 +34,8 @@ export const ShortcutChips = ({ pickup }: { pickup: Stop | null }): ReactElement
         return (
           <Chip
             key={kind}
-            icon={SAVED_ADDRESS_ICONS[kind]}
-            label={savedAddresses && !saved ? `Add ${SHORTCUT_NAMES[kind]}` : SHORTCUT_NAMES[kind]}
+            icon={savedAddresses && !saved ? Plus : SAVED_ADDRESS_ICONS[kind]}
+            label={SHORTCUT_NAMES[kind]}
             isDisabled={!savedAddresses}
             onPress={() => (saved ? planTripTo(saved.address) : void setShortcut(kind))}
           />

@@ -108,7 +108,7 @@ export const VehicleOptionList = ({
   selectedClass,
   onSelect,
 }: VehicleOptionListProps): ReactElement => (
-  <View className="-mb-2 gap-2">
+  <View className="-mb-1 gap-2">
     <View className="flex-row flex-wrap items-baseline justify-between">
       <Text role="heading" variant="heading" className="pr-2">
         Choose a ride

@@ -1,5 +1,5 @@
 import type { RideRequest } from '@sameway/contracts';
-import Receipt from 'lucide-react-native/icons/receipt';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 import { showDialog } from '../../../components/dialogStore';
 import { formatMoney } from '../../../format/money';
@@ -28,7 +28,7 @@ const confirmFare = (details: RequestDetails, fareHigh: number, currency: string
       `instead of ${formatMoney(details.acceptedFareHigh, currency)}. Nothing has been requested yet.`,
     confirmLabel: 'Request at new fare',
     cancelLabel: 'Not now',
-    icon: Receipt,
+    icon: TrendingUp,
   });
 
 /** Requests at most one ride per mount: every attempt carries the same `clientId`. */

@@ -1,7 +1,6 @@
 import { ApiError } from '@sameway/contracts';
-import { useEffect, useRef } from 'react';
-import { closeDialog, showDialog } from '../../../components/dialogStore';
 import { showToast } from '../../../components/toastStore';
+import { useScopedDialog } from '../../../components/useScopedDialog';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { goHome } from '../../navigation/navigationActions';
 import { useCancelSearch } from '../api/requestQueries';
@@ -18,18 +17,10 @@ export const useSearchCancellation = (
   rideId: string,
 ): { cancelSearch: () => Promise<void>; isPending: boolean } => {
   const { mutateAsync, isPending } = useCancelSearch();
-  const isConfirmingRef = useRef(false);
-
   // When a driver accepts, the rider should see them instead of a question about the search.
-  useEffect(
-    () => () => {
-      if (isConfirmingRef.current) closeDialog(false);
-    },
-    [],
-  );
+  const showDialog = useScopedDialog();
 
   const cancelSearch = async (): Promise<void> => {
-    isConfirmingRef.current = true;
     const isConfirmed = await showDialog({
       title: 'Cancel your request?',
       message: 'We’ll stop looking for a driver. You won’t be charged.',
@@ -37,7 +28,6 @@ export const useSearchCancellation = (
       cancelLabel: 'Keep searching',
       isDestructive: true,
     });
-    isConfirmingRef.current = false;
     if (!isConfirmed) return;
     // Unlike the callbacks of `mutate`, the promise settles after a status change has unmounted the caller.
     await mutateAsync(rideId).then(

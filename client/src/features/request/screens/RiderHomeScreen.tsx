@@ -47,7 +47,7 @@ export const RiderHomeScreen = (): ReactElement => {
           <NearbyCars drivers={drivers} selectedId={tappedDriver?.id} onSelect={selectDriver} />
           <UserMarker />
           {chosenPickup && <MapStop kind="pickup" position={chosenPickup} />}
-          {point && <MapStop kind="dropoff" position={point} />}
+          {point && <MapStop kind="dropoff" position={point} label="Pin" />}
         </>
       }
       floatingButtons={
