@@ -43,7 +43,7 @@ export type AvailabilityRepository = {
 
 export type PositionRecord = Coordinates & { userId: string; heading: number | null; recordedAt: Date };
 export type FixRecord = PositionRecord & { accuracyMeters: number | null };
-export type TracePoint = Coordinates & { accuracyMeters: number | null; recordedAt: Date };
+export type TraceFix = Coordinates & { accuracyMeters: number | null; recordedAt: Date };
 
 /** The newest position of a participant in an active ride, with everyone who might see it. */
 export type RidePosition = PositionRecord & {
@@ -64,7 +64,7 @@ export type PositionRepository = {
   storeFixes: (fixes: FixRecord[]) => Promise<RidePosition[]>;
   listByUsers: (userIds: string[]) => Promise<PositionRecord[]>;
   /** The driver's fixes from `start` to `end` inclusive, oldest first. */
-  listTrace: (trace: { rideId: string; driverId: string; start: Date; end: Date }) => Promise<TracePoint[]>;
+  listTrace: (trace: { rideId: string; driverId: string; start: Date; end: Date }) => Promise<TraceFix[]>;
   /** Deletes the traces of ended rides, and the positions of users who are neither online nor on a ride. */
   deleteUnused: () => Promise<void>;
 };

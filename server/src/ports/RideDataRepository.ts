@@ -1,7 +1,7 @@
 import type { MessageRecord } from './MessageRepository';
 import type { OfferSummaryRecord } from './OfferRepository';
 import type { PaymentRecord } from './PaymentRepository';
-import type { AvailabilityRecord, PositionRecord, TracePoint } from './PresenceRepositories';
+import type { AvailabilityRecord, PositionRecord, TraceFix } from './PresenceRepositories';
 import type { RatingRecord } from './RatingRepository';
 import type { AssignmentRecord, RideRecord } from './RideRepository';
 import type { ShareLinkRecord } from './ShareLinkRepository';
@@ -17,7 +17,7 @@ export type UserRideData = {
   shareLinks: ShareLinkRecord[];
   availability: AvailabilityRecord | null;
   position: PositionRecord | null;
-  tracePoints: TracePoint[];
+  tracePoints: TraceFix[];
 };
 
 export type RideDataRepository = {

@@ -11,11 +11,8 @@ import type {
   SignInCodeRepository,
 } from '@sameway/server/ports/AuthRepositories';
 import type { MemoryStore } from '../memoryStore';
+import { deleteRows } from '../tableOperations';
 import { createMemoryUserRepository } from './createMemoryUserRepository';
-
-const removeRows = async <Row>(table: Map<string, Row>, isMatch: (row: Row) => boolean): Promise<void> => {
-  for (const [key, row] of table) if (isMatch(row)) table.delete(key);
-};
 
 const createUserListRepository = <Item extends { id: string }>(
   itemsByUser: Map<string, Item[]>,
@@ -38,7 +35,7 @@ const createPhotoRepository = (photos: Map<string, PhotoRecord>): PhotoRepositor
   findJpeg: async (id) => photos.get(id)?.jpeg ?? null,
   insert: async (photo) => void photos.set(photo.id, photo),
   remove: async (id) => void photos.delete(id),
-  removeByUser: (userId) => removeRows(photos, (photo) => photo.userId === userId),
+  removeByUser: async (userId) => deleteRows(photos, (photo) => photo.userId === userId),
 });
 
 const createSignInCodeRepository = (records: Map<string, SignInCodeRecord>): SignInCodeRepository => ({
@@ -51,7 +48,7 @@ const createSignInCodeRepository = (records: Map<string, SignInCodeRecord>): Sig
   },
   update: async (record) => void records.set(record.phone, record),
   remove: async (phone) => void records.delete(phone),
-  removeUpdatedBefore: (cutoff) => removeRows(records, (record) => record.updatedAt < cutoff),
+  removeUpdatedBefore: async (cutoff) => deleteRows(records, (record) => record.updatedAt < cutoff),
 });
 
 const createSessionRepository = (sessions: Map<string, SessionRecord>): SessionRepository => ({
@@ -64,8 +61,8 @@ const createSessionRepository = (sessions: Map<string, SessionRecord>): SessionR
     if (session && session.generation < generation) sessions.set(id, { ...session, generation, expiresAt });
   },
   remove: async (id) => void sessions.delete(id),
-  removeByUser: (userId) => removeRows(sessions, (session) => session.userId === userId),
-  removeExpired: (now) => removeRows(sessions, (session) => session.expiresAt <= now),
+  removeByUser: async (userId) => deleteRows(sessions, (session) => session.userId === userId),
+  removeExpired: async (now) => deleteRows(sessions, (session) => session.expiresAt <= now),
 });
 
 export const createMemoryAccountRepositories = (store: MemoryStore): AccountRepositories => ({

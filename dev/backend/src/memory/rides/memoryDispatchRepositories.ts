@@ -1,35 +1,28 @@
 import type { OfferRepository } from '@sameway/server/ports/OfferRepository';
 import type { AssignmentRepository, RideRecord, RideRepository } from '@sameway/server/ports/RideRepository';
-import {
-  filterRows,
-  findActiveRide,
-  findRow,
-  selectPage,
-  toAsyncRepository,
-  updateRows,
-  type RideTables,
-} from './rideTables';
+import { filterRows, findRow, selectPage, updateRows } from '../tableOperations';
+import { findActiveRide, type RideTables } from './rideTables';
 
 export const createMemoryRideRepository = (tables: RideTables): RideRepository => {
   const { rides, assignments } = tables;
-  const findById = (id: string): RideRecord | null => rides.get(id) ?? null;
+  const findById = async (id: string): Promise<RideRecord | null> => rides.get(id) ?? null;
 
-  return toAsyncRepository<RideRepository>({
-    insert: (ride) => void rides.set(ride.id, ride),
-    update: (id, changes) => updateRows(rides, (ride) => ride.id === id, changes),
+  return {
+    insert: async (ride) => void rides.set(ride.id, ride),
+    update: async (id, changes) => updateRows(rides, (ride) => ride.id === id, changes),
     findById,
     lockById: findById,
     tryLockById: findById,
-    findByClientId: (riderId, clientId) =>
+    findByClientId: async (riderId, clientId) =>
       findRow(rides, (ride) => ride.riderId === riderId && ride.clientId === clientId),
-    findActiveByUser: (userId) => findActiveRide(tables, userId),
-    listSearches: () =>
+    findActiveByUser: async (userId) => findActiveRide(tables, userId),
+    listSearches: async () =>
       filterRows(rides, (ride) => ride.status === 'searching').sort(
         (first, second) => first.searchStartedAt.getTime() - second.searchStartedAt.getTime(),
       ),
-    listActiveIdsRequestedBefore: (time) =>
+    listActiveIdsRequestedBefore: async (time) =>
       filterRows(rides, (ride) => ride.endedAt === null && ride.requestedAt <= time).map((ride) => ride.id),
-    listHistory: (userId, page) => {
+    listHistory: async (userId, page) => {
       const cancellationTimes = new Map(
         filterRows(assignments, ({ driverId }) => driverId === userId).map((row) => [
           row.rideId,
@@ -42,31 +35,29 @@ export const createMemoryRideRepository = (tables: RideTables): RideRepository =
       ).map((ride) => ({ ...ride, assignmentCancelledAt: cancellationTimes.get(ride.id) ?? null }));
       return selectPage(records, (record) => record.requestedAt, page);
     },
-  });
+  };
 };
 
-export const createMemoryAssignmentRepository = ({ assignments }: RideTables): AssignmentRepository =>
-  toAsyncRepository<AssignmentRepository>({
-    insert: (assignment) => void assignments.set(assignment.id, assignment),
-    cancel: (id, cancelledAt) =>
-      updateRows(assignments, (assignment) => assignment.id === id, { cancelledAt }),
-    find: (rideId, driverId) =>
-      findRow(assignments, (row) => row.rideId === rideId && row.driverId === driverId),
-  });
+export const createMemoryAssignmentRepository = ({ assignments }: RideTables): AssignmentRepository => ({
+  insert: async (assignment) => void assignments.set(assignment.id, assignment),
+  cancel: async (id, cancelledAt) =>
+    updateRows(assignments, (assignment) => assignment.id === id, { cancelledAt }),
+  find: async (rideId, driverId) =>
+    findRow(assignments, (row) => row.rideId === rideId && row.driverId === driverId),
+});
 
-export const createMemoryOfferRepository = ({ offers }: RideTables): OfferRepository =>
-  toAsyncRepository<OfferRepository>({
-    insert: (offer) => void offers.set(offer.id, offer),
-    findById: (id) => offers.get(id) ?? null,
-    findPendingByDriver: (driverId) =>
-      findRow(offers, (offer) => offer.driverId === driverId && offer.response === 'pending'),
-    listByRides: (rideIds) => filterRows(offers, (offer) => rideIds.includes(offer.rideId)),
-    setPickupRoute: (id, pickupRoute) => {
-      const offer = offers.get(id);
-      if (offer?.response !== 'pending') return false;
-      offers.set(id, { ...offer, pickupRoute });
-      return true;
-    },
-    close: (id, outcome) =>
-      updateRows(offers, (offer) => offer.id === id, { response: outcome, pickupRoute: null }),
-  });
+export const createMemoryOfferRepository = ({ offers }: RideTables): OfferRepository => ({
+  insert: async (offer) => void offers.set(offer.id, offer),
+  findById: async (id) => offers.get(id) ?? null,
+  findPendingByDriver: async (driverId) =>
+    findRow(offers, (offer) => offer.driverId === driverId && offer.response === 'pending'),
+  listByRides: async (rideIds) => filterRows(offers, (offer) => rideIds.includes(offer.rideId)),
+  setPickupRoute: async (id, pickupRoute) => {
+    const offer = offers.get(id);
+    if (offer?.response !== 'pending') return false;
+    offers.set(id, { ...offer, pickupRoute });
+    return true;
+  },
+  close: async (id, outcome) =>
+    updateRows(offers, (offer) => offer.id === id, { response: outcome, pickupRoute: null }),
+});

@@ -6,15 +6,8 @@ import type {
   PositionRepository,
   RidePosition,
 } from '@sameway/server/ports/PresenceRepositories';
-import {
-  deleteRows,
-  filterRows,
-  findActiveRide,
-  findRow,
-  toAsyncRepository,
-  updateRows,
-  type RideTables,
-} from './rideTables';
+import { deleteRows, filterRows, findRow, updateRows } from '../tableOperations';
+import { findActiveRide, type RideTables } from './rideTables';
 
 const findAvailableDriver = (tables: RideTables, driverId: string): AvailableDriver | null => {
   const availability = tables.availability.get(driverId);
@@ -51,20 +44,20 @@ export const createMemoryAvailabilityRepository = (tables: RideTables): Availabi
   const listAvailable = (driverIds: string[]): AvailableDriver[] =>
     driverIds.flatMap((driverId) => findAvailableDriver(tables, driverId) ?? []);
 
-  return toAsyncRepository<AvailabilityRepository>({
-    find: (driverId) => availability.get(driverId) ?? null,
-    save: (record) => void availability.set(record.driverId, record),
-    remove: (driverId) => void availability.delete(driverId),
-    relist: (driverId, listing) =>
+  return {
+    find: async (driverId) => availability.get(driverId) ?? null,
+    save: async (record) => void availability.set(record.driverId, record),
+    remove: async (driverId) => void availability.delete(driverId),
+    relist: async (driverId, listing) =>
       updateRows(availability, (record) => record.driverId === driverId, listing),
-    listAvailableDrivers: (positionRecordedAfter) =>
+    listAvailableDrivers: async (positionRecordedAfter) =>
       listAvailable([...availability.keys()]).filter(
         (driver) => driver.recordedAtMs > positionRecordedAfter.getTime(),
       ),
-    lockFirstFreeDriver: (driverIds, vehicleClass) =>
+    lockFirstFreeDriver: async (driverIds, vehicleClass) =>
       listAvailable(driverIds).find((driver) => driver.class === vehicleClass && !driver.hasPendingOffer)
         ?.driverId ?? null,
-  });
+  };
 };
 
 const storeFix = (tables: RideTables, { accuracyMeters, ...fix }: FixRecord): RidePosition | null => {
@@ -95,22 +88,22 @@ const storeFix = (tables: RideTables, { accuracyMeters, ...fix }: FixRecord): Ri
   return { ...position, rideId, status, riderId, driverId, dropoff, dropoffPhase, shareTokens };
 };
 
-export const createMemoryPositionRepository = (tables: RideTables): PositionRepository =>
-  toAsyncRepository<PositionRepository>({
-    storeFixes: (fixes) => {
-      const positions = fixes.flatMap((fix) => storeFix(tables, fix) ?? []);
-      return [...new Map(positions.map((position) => [position.userId, position])).values()];
-    },
-    listByUsers: (userIds) => filterRows(tables.positions, (position) => userIds.includes(position.userId)),
-    listTrace: ({ rideId, driverId, start, end }) =>
-      filterRows(tables.tracePoints, (point) => point.rideId === rideId && point.driverId === driverId)
-        .filter((point) => point.recordedAt >= start && point.recordedAt <= end)
-        .sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime()),
-    deleteUnused: () => {
-      deleteRows(tables.tracePoints, (point) => tables.rides.get(point.rideId)?.endedAt !== null);
-      deleteRows(
-        tables.positions,
-        ({ userId }) => !tables.availability.has(userId) && !findActiveRide(tables, userId),
-      );
-    },
-  });
+export const createMemoryPositionRepository = (tables: RideTables): PositionRepository => ({
+  storeFixes: async (fixes) => {
+    const positions = fixes.flatMap((fix) => storeFix(tables, fix) ?? []);
+    return [...new Map(positions.map((position) => [position.userId, position])).values()];
+  },
+  listByUsers: async (userIds) =>
+    filterRows(tables.positions, (position) => userIds.includes(position.userId)),
+  listTrace: async ({ rideId, driverId, start, end }) =>
+    filterRows(tables.tracePoints, (point) => point.rideId === rideId && point.driverId === driverId)
+      .filter((point) => point.recordedAt >= start && point.recordedAt <= end)
+      .sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime()),
+  deleteUnused: async () => {
+    deleteRows(tables.tracePoints, (point) => tables.rides.get(point.rideId)?.endedAt !== null);
+    deleteRows(
+      tables.positions,
+      ({ userId }) => !tables.availability.has(userId) && !findActiveRide(tables, userId),
+    );
+  },
+});

@@ -1,12 +1,13 @@
 import type { RideDataRepository } from '@sameway/server/ports/RideDataRepository';
-import { deleteRows, filterRows, toAsyncRepository, updateRows, type RideTables } from './rideTables';
+import { deleteRows, filterRows, updateRows } from '../tableOperations';
+import type { RideTables } from './rideTables';
 
 export const createMemoryRideDataRepository = (tables: RideTables): RideDataRepository => {
   const isRiderOf = (userId: string, { rideId }: { rideId: string }): boolean =>
     tables.rides.get(rideId)?.riderId === userId;
 
-  return toAsyncRepository<RideDataRepository>({
-    findByUser: (userId) => ({
+  return {
+    findByUser: async (userId) => ({
       rides: filterRows(tables.rides, (ride) => ride.riderId === userId || ride.driverId === userId),
       assignments: filterRows(tables.assignments, (assignment) => assignment.driverId === userId),
       offers: filterRows(tables.offers, (offer) => offer.driverId === userId),
@@ -21,7 +22,7 @@ export const createMemoryRideDataRepository = (tables: RideTables): RideDataRepo
       position: tables.positions.get(userId) ?? null,
       tracePoints: filterRows(tables.tracePoints, (point) => point.driverId === userId),
     }),
-    eraseByUser: (userId) => {
+    eraseByUser: async (userId) => {
       updateRows(tables.rides, (ride) => ride.riderId === userId, {
         pickupNote: null,
         paymentLabel: null,
@@ -43,5 +44,5 @@ export const createMemoryRideDataRepository = (tables: RideTables): RideDataRepo
       tables.availability.delete(userId);
       tables.positions.delete(userId);
     },
-  });
+  };
 };
