@@ -1,13 +1,9 @@
 import type { Coordinates } from '@sameway/contracts';
-import {
-  getAccuracyMeters,
-  isReachable,
-  measureElapsedSeconds,
-  measureMeters,
-  type TraceFix,
-} from './traceFix';
+import type { TraceFix } from '../../ports/PresenceRepositories';
+import { getAccuracyMeters, isReachable, measureElapsedSeconds, measureMeters } from './traceFix';
 
 const MAX_ACCURACY_METERS = 100;
+const MAX_UPLOAD_DELAY_SECONDS = 30;
 // How many consecutive fixes the plausible sequence may skip, other than from its best fix so far.
 const MAX_OUTLIER_RUN_LENGTH = 60;
 // Entering a run of displaced fixes takes both a skip and a high speed, so that combination is penalised.
@@ -21,6 +17,27 @@ const STOP_NOISE_FACTOR = 4;
 const STOP_ACCURACY_FACTOR = 1.5;
 const MIN_STOP_RADIUS_METERS = 30;
 const MIN_STOP_FIX_COUNT = 3;
+
+/**
+ * An upload that timed out may be stored as well as its retry. The delay dates its fixes too late, so each
+ * would take the car back to an earlier point. A stationary car's consecutive equal fixes are kept.
+ */
+const dropDelayedCopies = (fixes: TraceFix[]): TraceFix[] => {
+  const keptFixes: TraceFix[] = [];
+  const lastFixByPoint = new Map<string, TraceFix>();
+  for (const fix of fixes) {
+    const pointKey = `${fix.lat},${fix.lng}`;
+    const original = lastFixByPoint.get(pointKey);
+    const isCopy =
+      original !== undefined &&
+      original !== keptFixes.at(-1) &&
+      measureElapsedSeconds(original, fix) <= MAX_UPLOAD_DELAY_SECONDS;
+    if (isCopy) continue;
+    keptFixes.push(fix);
+    lastFixByPoint.set(pointKey, fix);
+  }
+  return keptFixes;
+};
 
 type Sequence = { fix: TraceFix; index: number; score: number; previous: Sequence | null };
 
@@ -93,11 +110,11 @@ const dropSpikes = (fixes: TraceFix[]): TraceFix[] => {
   });
 };
 
-/** Drops the fixes that are too imprecise or that no car could have reached. */
+/** Drops the fixes that are too imprecise, that were stored twice or that no car could have reached. */
 export const dropImplausibleFixes = (fixes: TraceFix[]): TraceFix[] => {
   const preciseFixes = fixes.filter((fix) => getAccuracyMeters(fix) <= MAX_ACCURACY_METERS);
   // The second pass finds a spike that a larger one beside it concealed.
-  return dropSpikes(dropSpikes(dropJumps(preciseFixes)));
+  return dropSpikes(dropSpikes(dropJumps(dropDelayedCopies(preciseFixes))));
 };
 
 type Cluster = Coordinates & { fixCount: number };

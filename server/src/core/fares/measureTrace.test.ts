@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import { ApiError } from '@sameway/contracts';
 import { createStraightLineRouting } from '@sameway/dev-backend/standIns/straightLineRouting';
 import { FIXTURE_CITY, offsetFromCenter } from '@sameway/dev-backend/testing/fixtureCity';
+import type { TraceFix } from '../../ports/PresenceRepositories';
 import type { RoutingService } from '../../ports/RoutingService';
 import { measureTrace } from './measureTrace';
-import type { TraceFix } from './traceFix';
 
 const createFix = (seconds: number, eastKm: number, northKm = 0): TraceFix => ({
   ...offsetFromCenter({ eastKm, northKm }),
@@ -57,6 +57,25 @@ test('drops a spike that is within reach at motorway speed', async () => {
 
 test('drops a run of displaced fixes', async () => {
   assert.equal(await measureKm(createDrive(2, (index) => (index >= 15 && index < 19 ? 0.5 : 0))), 2);
+});
+
+for (const delaySeconds of [1, 6, 12, 25]) {
+  test(`counts fixes once when their first upload arrived ${delaySeconds} s late and was repeated`, async () => {
+    const fixes = createDrive(2);
+    const lateCopies = fixes
+      .slice(5, 30)
+      .map((fix) => ({ ...fix, recordedAt: new Date(fix.recordedAt.getTime() + delaySeconds * 1000) }));
+
+    const trace = [...fixes, ...lateCopies].sort(
+      (first, second) => first.recordedAt.getTime() - second.recordedAt.getTime(),
+    );
+
+    assert.equal(await measureKm(trace), 2);
+  });
+}
+
+test('measures nothing for a car that repeats one position', async () => {
+  assert.equal(await measureKm([createFix(0, 0), createFix(5, 0)]), 0);
 });
 
 test('keeps the ride when its first fix is wrong', async () => {

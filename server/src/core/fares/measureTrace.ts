@@ -1,9 +1,10 @@
 import { decodePolyline, measureDistanceKm, type Coordinates } from '@sameway/contracts';
 import type { CityRecord } from '../../ports/CityRepository';
+import type { TraceFix } from '../../ports/PresenceRepositories';
 import type { MatchedTrace, RoutingService } from '../../ports/RoutingService';
 import { measurePathKm } from '../cities/measurePathKm';
 import { dropImplausibleFixes, mergeStationaryFixes } from './filterTrace';
-import { isReachable, measureElapsedSeconds, type TraceFix } from './traceFix';
+import { isReachable, measureElapsedSeconds } from './traceFix';
 
 const MAX_FIX_INTERVAL_SECONDS = 30;
 // Across a shorter gap, GPS error can turn a route into a loop around the block.

@@ -1,6 +1,5 @@
 import { measureDistanceKm, type Coordinates } from '@sameway/contracts';
-
-export type TraceFix = Coordinates & { accuracyMeters: number | null; recordedAt: Date };
+import type { TraceFix } from '../../ports/PresenceRepositories';
 
 const MAX_SPEED_METERS_PER_SECOND = 50;
 const DEFAULT_ACCURACY_METERS = 15;
