@@ -6,8 +6,9 @@ const DEFAULT_CURRENCY_DIGITS = 2;
 export const getCurrencyDigits = (currency: string): number =>
   findCurrency(currency)?.digits ?? DEFAULT_CURRENCY_DIGITS;
 
+/** Rounds half up. `toFixed` first removes the binary error that makes 1.005 × 100 less than 100.5. */
 export const toMinorUnits = (amount: number, currency: string): number =>
-  Math.round(amount * 10 ** getCurrencyDigits(currency));
+  Math.round(Number((amount * 10 ** getCurrencyDigits(currency)).toFixed(6)));
 
 export const toMajorUnits = (minorAmount: number, currency: string): number =>
   minorAmount / 10 ** getCurrencyDigits(currency);

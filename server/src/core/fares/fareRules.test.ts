@@ -20,6 +20,14 @@ test('the range of a short trip starts from the minimum fare', () => {
   });
 });
 
+test('half a minor unit rounds up, although its binary product is slightly less', () => {
+  const terms = { fareRates: RATES, fareHigh: 20, currency: 'EUR' };
+
+  const { lines } = calculateFinalFare(terms, { distanceKm: 1.005, durationMin: 10 });
+
+  assert.deepEqual(lines[1], { kind: 'distance', amount: 1.01 });
+});
+
 test('fareHigh is at least 1', () => {
   const rates = { base: 0.1, perKm: 0.05, perMin: 0, minimum: 0.25 };
   assert.equal(getFareRange(rates, { distanceKm: 1, durationMin: 2 }, 'KWD').fareHigh, 1);
