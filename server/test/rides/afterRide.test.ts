@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefusal } from '@sameway/dev-backend/testing/assertRefusal';
+import { offsetFromCenter } from '@sameway/dev-backend/testing/fixtureCity';
 import { describeRides, DROPOFF } from '@sameway/dev-backend/testing/rideFixture';
 
 const DAY_MS = 24 * 3_600_000;
@@ -68,6 +69,40 @@ describeRides('the state after a restart', (fixture) => {
     fixture.server.time.advance(DAY_MS);
 
     assert.equal((await driver.call('getUserState', {})).completedRide?.id, id);
+  });
+});
+
+describeRides("a driver's last ride, requested before their previous one,", (fixture) => {
+  const completeRidesOutOfOrder = async () => {
+    const driver = await fixture.addOnlineDriver({ distanceKm: 4 });
+    const params = { id: (await fixture.requestRide(await fixture.addRider())).id };
+    fixture.server.time.advance(1_000);
+    const pickup = { ...offsetFromCenter({ eastKm: 4 }), label: 'Market Square 1' };
+    const laterRequest = await fixture.createRide('accepted', { driver, request: { pickup } });
+    await laterRequest.rider.call('cancelRide', { params: laterRequest.params, body: {} });
+    // The radius of the earlier search now reaches the driver.
+    await fixture.advanceTime(60_000);
+    await fixture.respondToOffer(driver, 'accepted');
+    for (const route of ['arriveAtPickup', 'startRide', 'completeRide'] as const) {
+      await driver.call(route, { params, body: {} });
+    }
+    return { driver, pickup, params };
+  };
+
+  test('awaits their payment confirmation', async () => {
+    const { driver, params } = await completeRidesOutOfOrder();
+
+    assert.equal((await driver.call('getUserState', {})).completedRide?.id, params.id);
+  });
+
+  test('keeps them off the map when they go offline and online', async () => {
+    const { driver, pickup } = await completeRidesOutOfOrder();
+
+    await driver.call('setAvailability', { body: { online: false } });
+    await driver.call('setAvailability', { body: { online: true } });
+    await fixture.advanceTime(1_000);
+
+    assert.deepEqual((await driver.call('listNearbyDrivers', { query: pickup })).drivers, []);
   });
 });
 

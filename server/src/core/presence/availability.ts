@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type Availability, type DestinationFilter } from '@sameway/contracts';
 import { withdrawPendingOffer } from '../dispatch/respondToOffer';
+import { findLastEndedRide } from '../history/findLastEndedRide';
 import { lockActiveUser } from '../rides/lockActiveUser';
 import type { RideDependencies } from '../rides/rideDependencies';
 
@@ -26,13 +27,12 @@ const takeDriverOnline = (
     const driver = await lockActiveUser(repositories, driverId, 'driver');
     if (!driver.vehicle) throw new ApiError('vehicle_required', `driver ${driverId} has no vehicle`);
     const availability = await repositories.availability.find(driverId);
-    const [latestRide] = await repositories.rides.listHistory(driverId, { cursor: null, limit: 1 });
+    const lastRide = await findLastEndedRide(repositories.rides, driverId);
     await repositories.availability.save({
       driverId,
       destinationFilter,
       listingId: availability?.listingId ?? randomUUID(),
-      lastRideEndedAt:
-        availability?.lastRideEndedAt ?? latestRide?.assignmentCancelledAt ?? latestRide?.endedAt ?? null,
+      lastRideEndedAt: availability?.lastRideEndedAt ?? lastRide?.endedAt ?? null,
     });
   });
 

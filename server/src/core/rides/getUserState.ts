@@ -1,5 +1,6 @@
 import type { Ride, UserState } from '@sameway/contracts';
 import { findPendingOffer } from '../dispatch/offerView';
+import { findLastEndedRide } from '../history/findLastEndedRide';
 import { getAvailability } from '../presence/availability';
 import type { RideDependencies } from './rideDependencies';
 import { loadRideView } from './rideView';
@@ -11,7 +12,7 @@ const findCompletedRideToFinish = async (
   userId: string,
 ): Promise<Ride | null> => {
   const { database, time } = dependencies;
-  const [latest] = await database.rides.listHistory(userId, { cursor: null, limit: 1 });
+  const latest = (await findLastEndedRide(database.rides, userId))?.record;
   if (latest?.status !== 'completed' || latest.assignmentCancelledAt) return null;
   const ride = await database.rides.findById(latest.id);
   if (!ride?.endedAt) return null;
