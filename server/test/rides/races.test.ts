@@ -4,6 +4,8 @@ import { createRideFixture, describeRides } from '@sameway/dev-backend/testing/r
 import { startTestServer } from '@sameway/dev-backend/testing/startTestServer';
 
 const ROUND_COUNT = 6;
+const SELECT_BLOCKED_QUERIES =
+  "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
 
 describeRides(
   'races',
@@ -107,6 +109,21 @@ describeRides(
       await Promise.all([1, 2, 3].map(() => driver.call('completeRide', { params, body: {} })));
 
       assert.equal((await fixture.server.database.payments.listByRides([id])).length, 1);
+    });
+
+    test("a rating does not deadlock with the deletion of the rated user's account", async () => {
+      const { database, sql } = fixture.server;
+      const { rider, driver, params } = await fixture.createRide('completed');
+
+      const { rating } = await database.runTransaction(async ({ users, rideData }) => {
+        await users.lockById(driver.id);
+        const rating = rider.call('rateRide', { params, body: { stars: 4 } });
+        while (!(await sql.queryRow(SELECT_BLOCKED_QUERIES)));
+        await rideData.eraseByUser(driver.id);
+        return { rating };
+      });
+
+      assert.equal((await rating).rating?.stars, 4);
     });
 
     test('a search outlives the server that started it', async (context) => {

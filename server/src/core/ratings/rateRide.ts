@@ -1,11 +1,5 @@
 import { ApiError, type RatingInput, type Ride } from '@sameway/contracts';
-import {
-  createStatusError,
-  getCounterpartId,
-  loadRide,
-  lockRide,
-  type RideCommand,
-} from '../rides/rideAccess';
+import { createStatusError, getCounterpartId, loadRide, type RideCommand } from '../rides/rideAccess';
 import type { RideDependencies } from '../rides/rideDependencies';
 import { isRatingWindowOpen, loadRideView } from '../rides/rideView';
 
@@ -15,17 +9,18 @@ export const rateRide = async (
 ): Promise<Ride> => {
   const { rideId, userId: raterId, stars, tags = [], comment } = input;
   const ratedRide = await dependencies.database.runTransaction(async (repositories) => {
-    const ride = await lockRide(repositories, input);
+    const ride = await loadRide(repositories, input);
     const rateeId = getCounterpartId(ride, raterId);
     if (ride.status !== 'completed' || rateeId === null) throw createStatusError(ride, 'rate');
+    // The ratee's lock serialises repeated ratings and the average. The ride is not locked: `completed` is
+    // final, and account deletion updates rides while it holds the user's lock, which would deadlock.
+    await repositories.users.lockById(rateeId);
     const [existingRating] = await repositories.ratings.list([raterId], [rideId]);
     if (existingRating) throw new ApiError('already_rated', `ride ${rideId} is already rated by this user`);
     const now = dependencies.time.getNow();
     if (!isRatingWindowOpen(ride, now))
       throw new ApiError('rating_closed', `ride ${rideId} ended more than 7 days ago`);
 
-    // The lock makes each concurrent rating recompute the average from every earlier one.
-    await repositories.users.lockById(rateeId);
     await repositories.ratings.insert({
       rideId,
       raterId,
