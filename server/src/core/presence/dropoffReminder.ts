@@ -37,7 +37,10 @@ const saveDropoffPhase = async (
   }
 };
 
-/** Reminds a driver who reached the drop-off and drove on without completing. */
+/**
+ * Reminds a driver who reached the drop-off and drove on without completing.
+ * Never rejects, because the fixes behind `positions` are already stored.
+ */
 export const trackDropoffPhases = async (
   dependencies: RideDependencies,
   positions: RidePosition[],
@@ -45,6 +48,10 @@ export const trackDropoffPhases = async (
   for (const position of positions) {
     if (position.status !== 'in_progress' || position.userId !== position.driverId) continue;
     const nextPhase = getNextPhase(position);
-    if (nextPhase !== position.dropoffPhase) await saveDropoffPhase(dependencies, position.rideId, nextPhase);
+    if (nextPhase === position.dropoffPhase) continue;
+    const { rideId } = position;
+    await saveDropoffPhase(dependencies, rideId, nextPhase).catch((error: unknown) =>
+      dependencies.logger.error({ rideId, err: error }, 'drop-off phase not saved'),
+    );
   }
 };

@@ -29,9 +29,12 @@ const endOverdueRide = async (dependencies: RideDependencies, rideId: string): P
   if (current) await publishRideChange(dependencies, { previous: ride, current }, null);
 };
 
+/** A ride that fails to end is tried again in the next pass, and does not block the others. */
 export const endOverdueRides = async (dependencies: RideDependencies): Promise<void> => {
   const cutoff = new Date(dependencies.time.getNow().getTime() - MAX_RIDE_DURATION_MS);
   for (const rideId of await dependencies.database.rides.listActiveIdsRequestedBefore(cutoff)) {
-    await endOverdueRide(dependencies, rideId);
+    await endOverdueRide(dependencies, rideId).catch((error: unknown) =>
+      dependencies.logger.error({ rideId, err: error }, 'overdue ride not ended'),
+    );
   }
 };
