@@ -27,9 +27,9 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
   const metricsPort =
     metricsServer && (await startListening(metricsServer, config.metricsPort ?? 0, config.metricsHost));
 
-  // Nothing is awaited from here on, so the listeners are in place before the first connection is read.
   const httpServer = createHttpServer();
   const port = await startListening(httpServer, config.port, config.host);
+  // Nothing is awaited from here on, so the listeners are attached before the first connection is read.
   const url = `http://127.0.0.1:${port}`;
   const application = createApplication(infrastructure, options, config.publicUrl ?? url);
   io.attach(httpServer.on('request', application.requestListener));

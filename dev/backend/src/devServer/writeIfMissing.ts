@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
@@ -8,7 +9,7 @@ export const writeIfMissing = async (
   write: (draftPath: string) => Promise<void>,
 ): Promise<void> => {
   if (existsSync(filePath)) return;
-  const draftPath = `${filePath}.${process.pid}`;
+  const draftPath = `${filePath}.${randomUUID()}`;
   await mkdir(path.dirname(filePath), { recursive: true });
   await write(draftPath);
   await rename(draftPath, filePath);

@@ -1,7 +1,7 @@
-import { toGeoJsonPosition, type Coordinates } from '@sameway/contracts';
+import type { Coordinates } from '@sameway/contracts';
 import type { SqlClient } from '@sameway/server/adapters/postgres/sqlClient';
 import type { CityRecord } from '@sameway/server/ports/CityRepository';
-import { destination } from '@turf/destination';
+import { movePoint } from '../simulation/routeMotion';
 
 /** A service area of about 40 by 40 km, without road or address data. */
 export const FIXTURE_CITY = {
@@ -40,10 +40,8 @@ export const offsetFromCenter = ({
   eastKm?: number;
   northKm?: number;
 }): Coordinates => {
-  const bearing = (Math.atan2(eastKm, northKm) * 180) / Math.PI;
-  const point = destination(toGeoJsonPosition(FIXTURE_CITY.center), Math.hypot(eastKm, northKm), bearing);
-  const [lng = 0, lat = 0] = point.geometry.coordinates;
-  return { lat, lng };
+  const heading = (Math.atan2(eastKm, northKm) * 180) / Math.PI;
+  return movePoint(FIXTURE_CITY.center, Math.hypot(eastKm, northKm), heading);
 };
 
 export const insertFixtureCity = async (sql: SqlClient): Promise<void> => {

@@ -1,4 +1,4 @@
-import type { ACCOUNT_ROUTES, OperatorLinks, Page } from '@sameway/contracts';
+import type { ACCOUNT_ROUTES, OperatorLinks } from '@sameway/contracts';
 import { getAccount } from '../../core/accounts/accountAccess';
 import type { AccountDependencies } from '../../core/accounts/accountDependencies';
 import { deleteAccount } from '../../core/accounts/deleteAccount';
@@ -21,9 +21,7 @@ import {
 import { endSession, refreshSession, startSession } from '../../core/auth/sessions';
 import { sendCode } from '../../core/auth/signInCodes';
 import type { RateLimiter } from '../rateLimit/createRateLimiter';
-import type { RouteHandlers } from './routeHandlers';
-
-const toSinglePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
+import { toSinglePage, type RouteHandlers } from './routeHandlers';
 
 export const createAccountHandlers = (
   dependencies: AccountDependencies,

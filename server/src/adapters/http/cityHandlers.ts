@@ -5,7 +5,7 @@ import { createAddressSearch } from '../../core/geocoding/createAddressSearch';
 import { reverseGeocode } from '../../core/geocoding/reverseGeocode';
 import type { CityRepository } from '../../ports/CityRepository';
 import type { RoutingService } from '../../ports/RoutingService';
-import type { RouteHandlers } from './routeHandlers';
+import { toSinglePage, type RouteHandlers } from './routeHandlers';
 
 export const createCityHandlers = (dependencies: {
   cityCatalog: CityCatalog;
@@ -15,14 +15,14 @@ export const createCityHandlers = (dependencies: {
   const searchAddresses = createAddressSearch(dependencies);
 
   return {
-    listCities: () => ({ items: dependencies.cityCatalog.listActive().map(toCity), nextCursor: null }),
+    listCities: () => toSinglePage(dependencies.cityCatalog.listActive().map(toCity)),
     searchAddresses: async ({ query: { query, lat, lng } }) => {
       const position = lat === undefined || lng === undefined ? null : { lat, lng };
-      return { items: await searchAddresses({ query, position }), nextCursor: null };
+      return toSinglePage(await searchAddresses({ query, position }));
     },
     reverseGeocode: async ({ query }) => {
       const result = await reverseGeocode(dependencies, query);
-      return { items: result ? [result] : [], nextCursor: null };
+      return toSinglePage(result ? [result] : []);
     },
   };
 };

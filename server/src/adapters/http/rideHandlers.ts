@@ -23,7 +23,7 @@ import {
   revokeAllShareLinks,
   revokeShareLink,
 } from '../../core/sharing/shareLinks';
-import type { RouteHandlers } from './routeHandlers';
+import { toSinglePage, type RouteHandlers } from './routeHandlers';
 
 export type RideHandlers = RouteHandlers<keyof typeof RIDE_ROUTES | keyof typeof SHARING_ROUTES>;
 
@@ -40,10 +40,8 @@ export const createRideHandlers = (dependencies: RideDependencies): RideHandlers
   getUserState: ({ userId }) => getUserState(dependencies, userId),
   setAvailability: ({ userId, body }) => setAvailability(dependencies, { ...body, userId }),
   uploadPositions: ({ userId, body }) => recordFixes(dependencies, { ...body, userId }),
-  listRecentDestinations: async ({ userId }) => ({
-    items: await listRecentDestinations(dependencies, userId),
-    nextCursor: null,
-  }),
+  listRecentDestinations: async ({ userId }) =>
+    toSinglePage(await listRecentDestinations(dependencies, userId)),
   listPayments: ({ userId, query }) => listPayments(dependencies, { ...query, userId }),
   getEarnings: ({ userId, query }) => getEarnings(dependencies, { ...query, userId }),
   listNearbyDrivers: ({ query }) => listNearbyDrivers(dependencies, query),
@@ -62,10 +60,7 @@ export const createRideHandlers = (dependencies: RideDependencies): RideHandlers
   rateRide: (request) => rateRide(dependencies, toInput(request)),
   skipRating: (request) => skipRating(dependencies, toCommand(request)),
   createShareLink: (request) => createShareLink(dependencies, toInput(request)),
-  listShareLinks: async (request) => ({
-    items: await listShareLinks(dependencies, toCommand(request)),
-    nextCursor: null,
-  }),
+  listShareLinks: async (request) => toSinglePage(await listShareLinks(dependencies, toCommand(request))),
   revokeAllShareLinks: (request) => revokeAllShareLinks(dependencies, toCommand(request)),
   revokeShareLink: ({ userId, params }) => revokeShareLink(dependencies, { ...params, userId }),
 });

@@ -1,4 +1,4 @@
-import type { ParsedRouteRequest, ROUTES, RouteName, RouteResponse } from '@sameway/contracts';
+import type { Page, ParsedRouteRequest, ROUTES, RouteName, RouteResponse } from '@sameway/contracts';
 
 type Caller<Name extends RouteName> = (typeof ROUTES)[Name] extends { isPublic: true }
   ? unknown
@@ -10,3 +10,5 @@ export type RouteHandlers<Names extends RouteName = RouteName> = {
     request: ParsedRouteRequest<Name> & Caller<Name>,
   ) => RouteResponse<Name> | Promise<RouteResponse<Name>>;
 };
+
+export const toSinglePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });

@@ -1,8 +1,8 @@
-import { randomInt } from 'node:crypto';
 import { ApiError, SIGN_IN_CODE_LENGTH } from '@sameway/contracts';
 import type { SignInCodeRecord } from '../../ports/AuthRepositories';
 import type { Repositories } from '../../ports/Database';
 import type { AccountDependencies } from '../accounts/accountDependencies';
+import { createDigitCode } from './createDigitCode';
 import { isEqualInConstantTime } from './credentials';
 
 const CODE_LIFETIME_MIN = 10;
@@ -26,7 +26,7 @@ export const sendCode = async (
   assertNotLocked(await database.signInCodes.findByPhone(phone), time.getNow());
 
   // Sent before it is stored, so that a failed resend leaves the previous code valid.
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const code = createDigitCode(SIGN_IN_CODE_LENGTH);
   try {
     await sms.send(
       phone,

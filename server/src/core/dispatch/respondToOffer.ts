@@ -1,8 +1,9 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { ApiError, PICKUP_PIN_LENGTH, type OfferResponse, type Ride } from '@sameway/contracts';
 import type { Repositories } from '../../ports/Database';
 import type { OfferRecord } from '../../ports/OfferRepository';
 import type { RideRecord } from '../../ports/RideRepository';
+import { createDigitCode } from '../auth/createDigitCode';
 import { lockActiveUser } from '../rides/lockActiveUser';
 import { publishRideChange } from '../rides/publishRide';
 import type { RideDependencies } from '../rides/rideDependencies';
@@ -13,9 +14,6 @@ import { dispatchRide } from './dispatchRides';
 
 type OfferCommand = { offerId: string; userId: string };
 type LockedOffer = { offer: OfferRecord; ride: RideRecord };
-
-const createPickupPin = (): string =>
-  String(randomInt(10 ** PICKUP_PIN_LENGTH)).padStart(PICKUP_PIN_LENGTH, '0');
 
 const createClosedError = (offer: OfferRecord): ApiError =>
   new ApiError('offer_closed', `offer ${offer.id} can no longer be accepted`);
@@ -60,7 +58,7 @@ const assignDriver = async (
     assignmentId,
     vehicle: { make, model, colour, plate, class: vehicle.class },
     navigation: offer.pickupRoute,
-    pickupPin: rider?.privacy.requirePickupPin ? createPickupPin() : null,
+    pickupPin: rider?.privacy.requirePickupPin ? createDigitCode(PICKUP_PIN_LENGTH) : null,
     acceptedAt: now,
   });
 };
