@@ -155,12 +155,23 @@ describe('saved addresses', () => {
     assert.deepEqual(await listAddresses(), []);
   });
 
-  test('refuse an address past the limit, but still replace home', async () => {
-    await addAddress('home', 'Old');
-    for (let index = 1; index < MAX_SAVED_ADDRESS_COUNT; index++)
-      await addAddress('other', `Address ${index}`);
+  describe('at the limit', () => {
+    const addMaxAddressCount = async () => {
+      await addAddress('home', 'Old');
+      for (let index = 1; index < MAX_SAVED_ADDRESS_COUNT; index++)
+        await addAddress('other', `Address ${index}`);
+    };
 
-    await assertRefusal(addAddress('other', 'Excess'), 'limit_reached');
-    assert.equal((await addAddress('home', 'New')).name, 'New');
+    test('refuse another address', async () => {
+      await addMaxAddressCount();
+
+      await assertRefusal(addAddress('other', 'Excess'), 'limit_reached');
+    });
+
+    test('still replace home', async () => {
+      await addMaxAddressCount();
+
+      assert.equal((await addAddress('home', 'New')).name, 'New');
+    });
   });
 });

@@ -99,6 +99,11 @@ describe('the vehicle', () => {
       driver.call('saveVehicle', { body: { ...TEST_VEHICLE, plate: 'NEW 1' } }),
       'ride_active',
     );
+  });
+
+  test('cannot get a new photo during a ride', async () => {
+    const { driver } = await createRideFixture(server).createRide('accepted');
+
     await assertRefusal(driver.call('uploadVehiclePhoto', { body: await createJpegBody() }), 'ride_active');
   });
 });

@@ -20,13 +20,26 @@ describeRides('chat', (fixture) => {
 
   test('counts length in code points after trimming', async () => {
     const ride = await fixture.createRide('accepted');
-    const sendText = async (text: string) =>
-      ride.rider.socket.emit('chat:send', await buildMessage(ride, text));
+    const text = '👋'.repeat(500);
 
-    await sendText(` ${'👋'.repeat(500)} `);
-    await assertRefusal(sendText('a'.repeat(501)), 'invalid_request');
-    await assertRefusal(sendText('  '), 'invalid_request');
+    const { message } = await ride.rider.socket.emit('chat:send', await buildMessage(ride, ` ${text} `));
+
+    assert.equal(message.text, text);
   });
+
+  for (const [description, text] of [
+    ['501 characters', 'a'.repeat(501)],
+    ['only spaces', '  '],
+  ]) {
+    test(`refuses a message of ${description}`, async () => {
+      const ride = await fixture.createRide('accepted');
+
+      await assertRefusal(
+        ride.rider.socket.emit('chat:send', await buildMessage(ride, text)),
+        'invalid_request',
+      );
+    });
+  }
 
   test('stores a resent message once, even after the ride has ended', async () => {
     const ride = await fixture.createRide('in_progress');

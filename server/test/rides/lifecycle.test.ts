@@ -34,12 +34,13 @@ describeRides('transitions', (fixture) => {
     }
   });
 
-  test('a status cannot be skipped', async () => {
-    const { driver, params } = await fixture.createRide('accepted');
+  for (const route of ['startRide', 'completeRide'] as const) {
+    test(`${route} is refused before the arrival`, async () => {
+      const { driver, params } = await fixture.createRide('accepted');
 
-    await assertRefusal(driver.call('startRide', { params, body: {} }), 'invalid_ride_status');
-    await assertRefusal(driver.call('completeRide', { params, body: {} }), 'invalid_ride_status');
-  });
+      await assertRefusal(driver.call(route, { params, body: {} }), 'invalid_ride_status');
+    });
+  }
 
   test("the rider cannot make the driver's transitions", async () => {
     const { rider, params } = await fixture.createRide('accepted');
@@ -124,9 +125,14 @@ describeRides('the pickup PIN', (fixture) => {
   });
 
   test('is required to start', async () => {
-    const { pin, startWith } = await createRideWithPin();
+    const { startWith } = await createRideWithPin();
 
     await assertRefusal(startWith(), 'wrong_pin');
+  });
+
+  test('starts the ride when it matches', async () => {
+    const { pin, startWith } = await createRideWithPin();
+
     assert.equal((await startWith(pin)).status, 'in_progress');
   });
 
