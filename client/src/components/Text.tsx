@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const WEIGHT_CLASSES = {
   medium: 'font-medium',
@@ -56,7 +56,8 @@ export const Text = ({
     <NativeText
       maxFontSizeMultiplier={maxScale}
       className={clsx(sizeClass, WEIGHT_CLASSES[weight ?? defaultWeight], TONE_CLASSES[tone], className)}
-      style={isTabular ? [{ fontVariant: ['tabular-nums'] }, style] : style}
+      // NativeWind appends to a style array in place, so a memoized one would keep an earlier `tone`.
+      style={isTabular ? { fontVariant: ['tabular-nums'], ...StyleSheet.flatten(style) } : style}
       {...textProps}
     />
   );
