@@ -69,7 +69,7 @@ test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn,
 
   await rider.call('cancelRide', { params: { id: ride.id }, body: {} });
   await setOffline(false);
-  await captureWithText(page, /The chat closed before/, 'read-only', WITH_SMALL_PHONE);
+  await captureWithText(page, /The chat had already closed/, 'read-only', WITH_SMALL_PHONE);
 
   await backend.advanceTime(CHAT_RETENTION_MS);
   await resume();

@@ -33,38 +33,25 @@ const StatusPill = ({ ride }: { ride: ChatRide }): ReactElement => {
   );
 };
 
-const Subtitle = ({ ride }: { ride: ChatRide }): ReactElement => {
-  const { viewerRole, vehicle, startedAt, pickup, dropoff } = ride;
-  if (viewerRole === 'rider' && vehicle && startedAt === null) {
-    // The plate identifies the car, so a long model name is cut first.
-    return (
-      <View className="flex-row">
-        <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-          {formatVehicle(vehicle)}
-        </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full shrink-0">
-          {`\u00a0· ${vehicle.plate}`}
-        </Text>
-      </View>
-    );
-  }
-  return (
-    <Text variant="caption" tone="muted" numberOfLines={1}>
-      {startedAt === null ? `Pickup at ${pickup.label}` : `To ${dropoff.label}`}
-    </Text>
-  );
+const formatSubtitle = ({ viewerRole, vehicle, startedAt, pickup, dropoff }: ChatRide): string => {
+  if (startedAt !== null) return `To ${dropoff.label}`;
+  // The plate comes first, so that a narrow screen cuts the model name instead.
+  if (viewerRole === 'rider' && vehicle) return `${vehicle.plate} · ${formatVehicle(vehicle)}`;
+  return `Pickup at ${pickup.label}`;
 };
 
 export const ChatHeader = ({ ride }: { ride: ChatRide }): ReactElement => {
   const { displayName, photoUrl } = getCounterpart(ride);
   return (
-    <View className="flex-1 flex-row items-center gap-2.5 py-2">
+    <View className="flex-1 flex-row items-center gap-2.5 py-2.5">
       <Avatar name={displayName} photoUrl={photoUrl} size={40} />
       <View className="flex-1">
         <Text role="heading" weight="bold" numberOfLines={1}>
           {displayName}
         </Text>
-        <Subtitle ride={ride} />
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {formatSubtitle(ride)}
+        </Text>
       </View>
       <StatusPill ride={ride} />
     </View>

@@ -19,8 +19,10 @@ import { QuickReplies } from './QuickReplies';
 
 const COUNTER_MIN_LENGTH = MAX_MESSAGE_LENGTH - 50;
 const FOOTER_PADDING_POINTS = 20;
+// A longer placeholder would wrap and enlarge the empty input.
+const MAX_PLACEHOLDER_NAME_LENGTH = 10;
 // Leaves room for the header and a message above an open keyboard.
-const MAX_INPUT_HEIGHT_FRACTION = 0.16;
+const MAX_INPUT_HEIGHT_FRACTION = 0.14;
 
 export const Composer = ({ ride }: { ride: ChatRide }): ReactElement => {
   const { drafts } = useRuntime().chat;
@@ -30,7 +32,8 @@ export const Composer = ({ ride }: { ride: ChatRide }): ReactElement => {
   const { height: windowHeight } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
 
-  const label = `Message ${getCounterpart(ride).displayName.split(' ', 1).join('')}`;
+  const { displayName } = getCounterpart(ride);
+  const label = `Message ${displayName}`;
   const characterCount = countCodePoints(draft.trim());
   const validation = messageInputSchema.shape.text.safeParse(draft);
   const errorMessage = characterCount === 0 ? undefined : validation.error?.issues[0]?.message;
@@ -61,19 +64,19 @@ export const Composer = ({ ride }: { ride: ChatRide }): ReactElement => {
       <View className="flex-row items-end gap-2.5">
         <View
           className={clsx(
-            'min-h-12 flex-1 justify-center overflow-hidden rounded-card border-2 bg-fill',
+            'min-h-12 flex-1 justify-center rounded-card border-2 bg-fill py-2',
             getFieldOutlineClass(isFocused, errorMessage !== undefined),
           )}
         >
           <TextInput
             multiline
             aria-label={label}
-            placeholder={label}
+            placeholder={displayName.length <= MAX_PLACEHOLDER_NAME_LENGTH ? label : 'Write a message'}
             value={draft}
             onChangeText={setDraft}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            className="px-4 py-3"
+            className="px-4 py-1"
             style={{ maxHeight: windowHeight * MAX_INPUT_HEIGHT_FRACTION }}
           />
         </View>

@@ -23,9 +23,7 @@ export const EmptyConversation = ({ ride, isWritable }: EmptyConversationProps):
   }
   const prompt =
     ride.status === 'in_progress'
-      ? `Write to ${displayName}`
-      : `Tell ${displayName} ${PROMPTS[ride.viewerRole]}`;
-  return (
-    <EmptyState icon={MessageCircle} title="No messages yet" message={`${prompt}, or tap a quick reply.`} />
-  );
+      ? `Write to ${displayName} or tap a quick reply.`
+      : `Tell ${displayName} ${PROMPTS[ride.viewerRole]}.`;
+  return <EmptyState icon={MessageCircle} title="No messages yet" message={prompt} />;
 };

@@ -76,7 +76,7 @@ export const MessageList = ({
         onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
       />
       {!isAtEnd && (
-        <View className="absolute bottom-2 self-center">
+        <View className="absolute bottom-2 self-center rounded-full border border-border-strong">
           <Chip
             isFloating
             icon={ArrowDown}

@@ -38,8 +38,8 @@ const PreviewCard = ({ ride, message, onDismiss }: PreviewCardProps): ReactEleme
 
   return (
     <View
-      className="gap-2.5 rounded-card bg-background"
-      style={[FLOATING_SHADOW, { padding: CARD_PADDING_POINTS }]}
+      className="gap-2.5 rounded-card border border-border bg-background"
+      style={{ ...FLOATING_SHADOW, padding: CARD_PADDING_POINTS }}
     >
       <View className="flex-row items-center">
         <Pressable

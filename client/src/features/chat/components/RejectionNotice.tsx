@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { useRuntime } from '../../../runtime/runtimeContext';
 
 const EXPLANATIONS: Partial<Record<ErrorCode, string>> = {
-  chat_closed: 'The chat closed before this could be sent.',
+  chat_closed: 'The chat had already closed.',
   rate_limited: 'You’re sending messages too quickly. Wait a few seconds, then retry.',
 };
 const DEFAULT_EXPLANATION = 'We couldn’t send this message.';
