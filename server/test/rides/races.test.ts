@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import type { ApiError } from '@sameway/contracts';
 import { createRideFixture, describeRides } from '@sameway/dev-backend/testing/rideFixture';
 import { startTestServer } from '@sameway/dev-backend/testing/startTestServer';
 
@@ -27,7 +28,7 @@ describeRides(
       const acceptOffer = () =>
         driver.socket.emit('offer:respond', { offerId: offer.id, response: 'accepted' }).then(
           () => 'accepted',
-          (error) => error.code,
+          (error: unknown) => (error as ApiError).code,
         );
       return { rider, driver, acceptOffer, params: { id } };
     };

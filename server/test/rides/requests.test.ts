@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import type { ApiError } from '@sameway/contracts';
 import { assertRefusal } from '@sameway/dev-backend/testing/assertRefusal';
 import { offsetFromCenter } from '@sameway/dev-backend/testing/fixtureCity';
 import { describeRides, DROPOFF, PICKUP } from '@sameway/dev-backend/testing/rideFixture';
@@ -48,7 +49,9 @@ describeRides('requests', (fixture) => {
 
     const results = await Promise.allSettled([fixture.requestRide(rider), fixture.requestRide(rider)]);
 
-    const codes = results.flatMap((result) => (result.status === 'rejected' ? [result.reason.code] : []));
+    const codes = results.flatMap((result) =>
+      result.status === 'rejected' ? [(result.reason as ApiError).code] : [],
+    );
     assert.deepEqual(codes, ['ride_active']);
   });
 
