@@ -6,7 +6,7 @@ import { Skeleton } from '../../../components/Skeleton';
 const CARD_COUNT = 4;
 
 export const HistorySkeleton = (): ReactElement => (
-  <View accessible role="progressbar" aria-label="Loading your rides" className="gap-3">
+  <View accessible role="progressbar" aria-label="Loading your rides" className="gap-3 pt-3">
     <Skeleton width={72} height={14} className="ml-1" />
     {Array.from({ length: CARD_COUNT }, (_, index) => (
       <Card key={index} className="gap-4">
