@@ -45,7 +45,8 @@ export const refusePin = (transitions: QueuedTransition[]): QueuedTransition[] =
 const applyTransition = (ride: Ride, { status, serverTime, pin, isDelayed }: QueuedTransition): Ride => {
   const isAwaitingPinCheck = pin !== undefined && !isDelayed;
   if (isAwaitingPinCheck || STATUS_ORDER.indexOf(status) <= STATUS_ORDER.indexOf(ride.status)) return ride;
-  if (status !== 'arrived') return { ...ride, status };
+  if (status === 'in_progress') return { ...ride, status };
+  if (status === 'completed') return { ...ride, status, navigation: null };
   // The quoted route has no maneuvers; they come with the server's answer.
   const { route: polyline, distanceKm, durationMin } = ride;
   const navigation = { polyline, distanceKm, durationMin, maneuvers: [] };

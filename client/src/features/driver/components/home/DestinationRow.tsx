@@ -23,9 +23,7 @@ export const DestinationRow = ({ destination, isSaving, onChange }: DestinationR
     <ListRow
       title="Heading my way"
       subtitle={
-        destination
-          ? `Only rides toward ${destination.label ?? 'your destination'}`
-          : 'Only rides in your direction'
+        destination ? `Only rides toward ${destination.label ?? 'your destination'}` : 'Choose a destination'
       }
       leading={<IconCircle icon={Route} tone={destination ? 'accent' : 'neutral'} />}
       isLoading={isSaving}

@@ -28,7 +28,7 @@ export const RideNotice = ({ ride, refusal }: RideNoticeProps): ReactElement | n
         tone="warning"
         icon={Flag}
         title="Did you finish the ride?"
-        message="You’ve left the drop-off. Tap Complete to end it."
+        message="You’ve left the drop-off, and the fare is still running. Tap Complete to end it."
       />
     );
   }

@@ -5,6 +5,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { RatingLabel } from '../../../../components/RatingLabel';
 import { Text } from '../../../../components/Text';
 import { formatFareRange } from '../../../../format/money';
+import { PAYMENT_TYPE_NAMES } from '../paymentTypeNames';
 
 /** The rider with the fare and the means of payment. It fills the free width of a row. */
 export const RiderSummary = ({ ride }: { ride: Ride }): ReactElement => {
@@ -24,7 +25,7 @@ export const RiderSummary = ({ ride }: { ride: Ride }): ReactElement => {
           </View>
         </View>
         <Text variant="caption" tone="muted">
-          {`${fareRange} · ${ride.paymentMethod.type === 'cash' ? 'Cash' : 'Card'}`}
+          {`${fareRange} · ${PAYMENT_TYPE_NAMES[ride.paymentMethod.type]}`}
         </Text>
       </View>
     </View>
