@@ -63,8 +63,9 @@ export type PositionRepository = {
    */
   storeFixes: (fixes: FixRecord[]) => Promise<RidePosition[]>;
   listByUsers: (userIds: string[]) => Promise<PositionRecord[]>;
-  /** The driver's fixes from `start` to `end` inclusive, oldest first. */
+  /** The driver's fixes from `start` to `end` inclusive, oldest first, at most one per second. */
   listTrace: (trace: { rideId: string; driverId: string; start: Date; end: Date }) => Promise<TraceFix[]>;
+  findLastTracePosition: (rideId: string, driverId: string) => Promise<PositionRecord | null>;
   /** Deletes the traces of ended rides, and the positions of users who are neither online nor on a ride. */
   deleteUnused: () => Promise<void>;
 };

@@ -36,6 +36,25 @@ describeRides('positions', (fixture) => {
     assert.equal((await findStoredPosition(driver.id))?.heading, 90);
   });
 
+  test('a trace keeps one fix per second, however many are uploaded', async () => {
+    const { id: rideId, driver } = await fixture.createRide('in_progress');
+    const start = fixture.server.time.getNow();
+    fixture.server.time.advance(1_000);
+
+    await driver.call('uploadPositions', {
+      body: { positions: Array.from({ length: 1_000 }, (_fix, ageMs) => ({ ...POINT, ageMs })) },
+    });
+
+    const end = fixture.server.time.getNow();
+    const trace = await fixture.server.database.positions.listTrace({
+      rideId,
+      driverId: driver.id,
+      start,
+      end,
+    });
+    assert.ok(trace.length === 1 || trace.length === 2, `trace has ${trace.length} fixes`);
+  });
+
   test("an offline driver's fix is not stored", async () => {
     const driver = await fixture.server.createDriver();
 
@@ -91,3 +110,18 @@ describeRides('positions', (fixture) => {
     assert.deepEqual([tracePoints, await findStoredPosition(rider.id)], [[], undefined]);
   });
 });
+
+describeRides(
+  'after a PostgreSQL crash',
+  (fixture) => {
+    test("the driver's last position comes from the trace", async () => {
+      const { rider, driver, params } = await fixture.createRide('in_progress');
+      await fixture.moveDriver(driver, POINT);
+
+      await fixture.server.sql.execute('TRUNCATE positions');
+
+      assert.equal((await rider.call('getRide', { params })).driverPosition?.lng, POINT.lng);
+    });
+  },
+  ['postgres'],
+);

@@ -9,6 +9,7 @@ export const DEFAULT_RATE_LIMITS = {
   publicRequestsPerAddress: { points: 6_000, duration: 60 },
   requestsPerUser: { points: 300, duration: 10 },
   quotesPerUser: { points: 60, duration: 60 },
+  positionUploadsPerUser: { points: 50, duration: 10 },
   photoUploadsPerUser: { points: 20, duration: 600 },
   exportsPerUser: { points: 10, duration: 600 },
   socketConnectionsPerUser: { points: 60, duration: 60 },

@@ -1,8 +1,7 @@
-import { SHARE_NAMESPACE, shareTokenSchema, type SharedTrip } from '@sameway/contracts';
+import { ApiError, SHARE_NAMESPACE, shareTokenSchema, type SharedTrip } from '@sameway/contracts';
 import proxyAddress from 'proxy-addr';
 import type { Socket } from 'socket.io';
 import type { Logger } from '../../ports/Logger';
-import { toErrorBody } from '../protocol/toErrorBody';
 import { getAddressKey, type RateLimiter } from '../rateLimit/createRateLimiter';
 import type { SocketServer } from './createSocketServer';
 import { getShareRoom } from './rooms';
@@ -42,7 +41,7 @@ export const serveShareSockets = (
       socket.emit('share:trip', trip);
       if (trip.status === 'ended') socket.disconnect();
     } catch (error) {
-      toErrorBody(error, 'share handshake', logger);
+      if (!(error instanceof ApiError)) logger.warn({ err: error }, 'share handshake failed');
       // Unlike `disconnect`, a closed transport makes the page reconnect by itself.
       socket.conn.close();
     }

@@ -24,6 +24,15 @@ export const toPosition = ({ lat, lng, heading, recordedAt }: PositionRecord): P
   recordedAt: recordedAt.toISOString(),
 });
 
+/** A PostgreSQL crash empties the unlogged positions, but not the trace. */
+const recoverDriverPosition = async (
+  repositories: Repositories,
+  ride: RideRecord,
+): Promise<PositionRecord | null> =>
+  ride.driverId !== null && isRideAssigned(ride.status)
+    ? repositories.positions.findLastTracePosition(ride.id, ride.driverId)
+    : null;
+
 export const loadRideContext = async (repositories: Repositories, ride: RideRecord): Promise<RideContext> => {
   const userIds = ride.driverId === null ? [ride.riderId] : [ride.riderId, ride.driverId];
   const users = await repositories.users.findByIds(userIds);
@@ -37,7 +46,9 @@ export const loadRideContext = async (repositories: Repositories, ride: RideReco
   const riderPosition = positions.find(
     ({ userId, recordedAt }) => userId === rider.id && recordedAt >= ride.requestedAt,
   );
-  const driverPosition = positions.find(({ userId }) => userId === ride.driverId);
+  const driverPosition =
+    positions.find(({ userId }) => userId === ride.driverId) ??
+    (await recoverDriverPosition(repositories, ride));
 
   return {
     ride,

@@ -5,6 +5,7 @@ import type {
   FixRecord,
   PositionRepository,
   RidePosition,
+  TraceFix,
 } from '@sameway/server/ports/PresenceRepositories';
 import { deleteRows, filterRows, findRow, updateRows } from '../tableOperations';
 import { findActiveRide, type RideTables } from './rideTables';
@@ -88,6 +89,11 @@ const storeFix = (tables: RideTables, { accuracyMeters, ...fix }: FixRecord): Ri
   return { ...position, rideId, status, riderId, driverId, dropoff, dropoffPhase, shareTokens };
 };
 
+const listTraceFixes = (tables: RideTables, rideId: string, driverId: string): TraceFix[] =>
+  filterRows(tables.tracePoints, (fix) => fix.rideId === rideId && fix.driverId === driverId).sort(
+    (first, second) => first.recordedAt.getTime() - second.recordedAt.getTime(),
+  );
+
 export const createMemoryPositionRepository = (tables: RideTables): PositionRepository => ({
   storeFixes: async (fixes) => {
     const positions = fixes.flatMap((fix) => storeFix(tables, fix) ?? []);
@@ -95,10 +101,18 @@ export const createMemoryPositionRepository = (tables: RideTables): PositionRepo
   },
   listByUsers: async (userIds) =>
     filterRows(tables.positions, (position) => userIds.includes(position.userId)),
-  listTrace: async ({ rideId, driverId, start, end }) =>
-    filterRows(tables.tracePoints, (point) => point.rideId === rideId && point.driverId === driverId)
-      .filter((point) => point.recordedAt >= start && point.recordedAt <= end)
-      .sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime()),
+  listTrace: async ({ rideId, driverId, start, end }) => {
+    const fixes = listTraceFixes(tables, rideId, driverId).filter(
+      (fix) => fix.recordedAt >= start && fix.recordedAt <= end,
+    );
+    return [...new Map(fixes.map((fix) => [Math.floor(fix.recordedAt.getTime() / 1_000), fix])).values()];
+  },
+  findLastTracePosition: async (rideId, driverId) => {
+    const fix = listTraceFixes(tables, rideId, driverId).at(-1);
+    return fix
+      ? { userId: driverId, lat: fix.lat, lng: fix.lng, heading: null, recordedAt: fix.recordedAt }
+      : null;
+  },
   deleteUnused: async () => {
     deleteRows(tables.tracePoints, (point) => tables.rides.get(point.rideId)?.endedAt !== null);
     deleteRows(

@@ -1,7 +1,7 @@
 import type { PositionRepository } from '../../../ports/PresenceRepositories';
 import type { SqlClient } from '../sqlClient';
 
-export const SELECT_TRACE_POINTS = 'SELECT lat, lng, accuracy_meters, recorded_at FROM trace_points';
+export const TRACE_COLUMNS = 'lat, lng, accuracy_meters, recorded_at';
 
 // LIMIT keeps each lateral subquery an index lookup per user, whatever the planner assumes about the batch size.
 const STORE_FIXES = `
@@ -60,9 +60,16 @@ export const createPositionRepository = (sql: SqlClient): PositionRepository => 
     ]),
   listTrace: ({ rideId, driverId, start, end }) =>
     sql.queryRows(
-      `${SELECT_TRACE_POINTS}
-       WHERE ride_id = $1 AND driver_id = $2 AND recorded_at BETWEEN $3 AND $4 ORDER BY recorded_at`,
+      `SELECT DISTINCT ON (date_trunc('second', recorded_at)) ${TRACE_COLUMNS} FROM trace_points
+       WHERE ride_id = $1 AND driver_id = $2 AND recorded_at BETWEEN $3 AND $4
+       ORDER BY date_trunc('second', recorded_at), recorded_at DESC`,
       [rideId, driverId, start, end],
+    ),
+  findLastTracePosition: (rideId, driverId) =>
+    sql.queryRow(
+      `SELECT driver_id AS user_id, lat, lng, NULL AS heading, recorded_at FROM trace_points
+       WHERE ride_id = $1 AND driver_id = $2 ORDER BY recorded_at DESC LIMIT 1`,
+      [rideId, driverId],
     ),
   deleteUnused: async () => {
     await sql.execute(

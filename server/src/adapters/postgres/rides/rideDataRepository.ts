@@ -4,7 +4,7 @@ import { createAvailabilityRepository } from './availabilityRepository';
 import { SELECT_MESSAGES } from './messageRepository';
 import { SELECT_OFFER_SUMMARIES } from './offerRepository';
 import { SELECT_PAYMENTS } from './paymentRepository';
-import { createPositionRepository, SELECT_TRACE_POINTS } from './positionRepository';
+import { createPositionRepository, TRACE_COLUMNS } from './positionRepository';
 import { SELECT_RATINGS } from './ratingRepository';
 import { SELECT_ASSIGNMENTS, SELECT_RIDES } from './rideRepository';
 import { SELECT_SHARE_LINKS } from './shareLinkRepository';
@@ -47,7 +47,8 @@ export const createRideDataRepository = (sql: SqlClient): RideDataRepository => 
       availability: await createAvailabilityRepository(sql).find(userId),
       position: position ?? null,
       tracePoints: await selectRows(
-        `${SELECT_TRACE_POINTS} WHERE driver_id = $1 AND ride_id IN (${ASSIGNED_RIDE_IDS}) ORDER BY recorded_at`,
+        `SELECT ${TRACE_COLUMNS} FROM trace_points
+         WHERE driver_id = $1 AND ride_id IN (${ASSIGNED_RIDE_IDS}) ORDER BY recorded_at`,
       ),
     };
   },
