@@ -100,6 +100,7 @@ export const MapSheet = ({
     >
       <BottomSheetScrollView
         testID="map-sheet"
+        tabIndex={isScrollable ? 0 : undefined}
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(_width, measuredHeight) => {
