@@ -20,7 +20,10 @@ const PinForm = ({ ride, onClose }: PinFormProps): ReactElement => {
     await transitionQueue.enqueue({ rideId: ride.id, status: 'in_progress', pin: enteredPin });
     const { refusal } = transitionQueue.store.getState();
     services.device.playHaptic(refusal === null ? 'success' : 'warning');
-    if (!hasErrorCode(refusal, 'wrong_pin') || refusal.details.remainingAttemptCount === 0) return onClose();
+    if (!hasErrorCode(refusal, 'wrong_pin') || refusal.details.remainingAttemptCount === 0) {
+      onClose();
+      return;
+    }
     setPin('');
     setErrorMessage(getErrorMessage(refusal));
     setIsChecking(false);
