@@ -3,6 +3,7 @@ import { startChat } from '../features/chat/startChat';
 import { createConnectivity } from '../features/connectivity/createConnectivity';
 import { createQueryClient } from '../features/connectivity/createQueryClient';
 import { createRideState } from '../features/ride/createRideState';
+import { startRidePersistence } from '../features/ride/startRidePersistence';
 import { startRideSynchronization } from '../features/ride/startRideSynchronization';
 import { createSession } from '../features/session/createSession';
 import type { KeyValueStorage, TokenStorage } from '../ports/Storage';
@@ -40,7 +41,7 @@ export const createCoreRuntime = ({ transport, tokenStorage, storage }: Dependen
     rides.reset();
   };
 
-  const catchUpWithServer = (): void => {
+  const resynchronizeWithServer = (): void => {
     if (!isSignedIn()) return;
     realtime.reconnectNow();
     void rides.resynchronize();
@@ -49,6 +50,7 @@ export const createCoreRuntime = ({ transport, tokenStorage, storage }: Dependen
 
   onlineManager.setOnline(true);
   const unsubscribers = [
+    startRidePersistence({ rides, session, queryClient, storage }),
     session.store.subscribe((state, previousState) => {
       if (state.status === previousState.status) return;
       if (state.status === 'signedIn') startUserActivity();
@@ -59,7 +61,7 @@ export const createCoreRuntime = ({ transport, tokenStorage, storage }: Dependen
     ),
     connectivity.store.subscribe(({ status }, previousState) => {
       onlineManager.setOnline(status !== 'offline');
-      if (previousState.status === 'offline') catchUpWithServer();
+      if (previousState.status === 'offline') resynchronizeWithServer();
     }),
   ];
 
@@ -80,7 +82,7 @@ export const createCoreRuntime = ({ transport, tokenStorage, storage }: Dependen
     },
     setIsForeground: (isForeground) => {
       focusManager.setFocused(isForeground);
-      if (isForeground) catchUpWithServer();
+      if (isForeground) resynchronizeWithServer();
     },
     stop: () => {
       for (const unsubscribe of unsubscribers) unsubscribe();

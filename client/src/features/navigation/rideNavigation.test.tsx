@@ -1,7 +1,9 @@
 import { buildRide, DRIVER } from '@sameway/dev-app/src/testing/fixtures';
+import { createMemoryStorage } from '@sameway/dev-app/src/testing/memoryStorage';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { ConnectionError } from '../../ports/Transport';
 import { goBack, goHome, openRide } from './navigationActions';
 
 const activeRide = buildRide({ status: 'accepted' });
@@ -11,6 +13,24 @@ test('opens the active ride after a restart', async () => {
   const app = await renderApp({ state: { activeRide } });
 
   expect(app.getPath()).toBe(RIDE_PATH);
+});
+
+test('lets a driver complete the ride after a restart without an answer from the server', async () => {
+  const ride = buildRide({ status: 'in_progress', viewerRole: 'driver' });
+  const storage = createMemoryStorage();
+  await storage.setItem(`ride.active.${DRIVER.id}`, JSON.stringify(ride));
+  const rejectWithTimeout = () => Promise.reject(new ConnectionError('timeout', 'request'));
+  await renderApp({
+    user: DRIVER,
+    services: { storage },
+    deviceState: { position: ride.dropoff },
+    routes: { getUserState: rejectWithTimeout, getRide: rejectWithTimeout, completeRide: rejectWithTimeout },
+  });
+  const completeButton = await screen.findByRole('button', { name: 'Complete' });
+
+  await act(async () => fireEvent.press(completeButton));
+
+  expect(await screen.findByText('Waiting for signal')).toBeOnTheScreen();
 });
 
 test('opens a ride that becomes active on another tab', async () => {

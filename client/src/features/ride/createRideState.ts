@@ -6,6 +6,7 @@ import { createPositionStore, recordRidePositions, type PositionStore } from './
 import { getRideKey, RIDE_RECORDS_KEY, RIDE_STATE_KEY, USER_STATE_KEY } from './rideKeys';
 import {
   hasOutcomeChanged,
+  inferUserState,
   isOlderSnapshot,
   toCancelledByDriver,
   withAvailability,
@@ -20,7 +21,7 @@ type StateUpdate = (state: CachedUserState) => CachedUserState;
 export type RideState = {
   positions: PositionStore;
   userStateQuery: QueryObserverOptions<CachedUserState>;
-  /** Undefined until the server has answered once. */
+  /** Undefined until the server has answered once or a stored ride has been applied. */
   getUserState: () => CachedUserState | undefined;
   getRide: (rideId: string) => Ride | undefined;
   getActiveRide: () => Ride | null;
@@ -28,6 +29,8 @@ export type RideState = {
   subscribe: (listener: () => void) => () => void;
   /** Takes a ride from a response or an event, unless a newer snapshot is cached. */
   applyRide: (ride: Ride) => void;
+  /** Takes the active ride of an earlier launch, unless the server has answered since. */
+  applyStoredRide: (ride: Ride) => void;
   applyAvailability: (availability: Availability) => void;
   applyOffer: (offer: Offer) => void;
   closeOffer: (offerId: string) => void;
@@ -80,6 +83,16 @@ export const createRideState = (api: CallRoute, queryClient: QueryClient): RideS
     const newestRide = cacheRide(ride);
     updateUserState((state) => withRide(state, getRide(ride.id) ?? newestRide));
     return newestRide;
+  };
+
+  // `cacheRide` would set the server clock back to the stored `serverTime`.
+  const applyStoredRide = (ride: Ride): void => {
+    if (getUserState() !== undefined) return;
+    if (getRide(ride.id) === undefined) {
+      recordRidePositions(positions, ride);
+      queryClient.setQueryData(getRideKey(ride.id), ride);
+    }
+    queryClient.setQueryData(USER_STATE_KEY, inferUserState(getRide(ride.id) ?? ride));
   };
 
   const fetchRide = async (id: string): Promise<Ride> => {
@@ -137,6 +150,7 @@ export const createRideState = (api: CallRoute, queryClient: QueryClient): RideS
     getUserState,
     getRide,
     getActiveRide,
+    applyStoredRide,
     fetchRide,
     resynchronize,
     subscribe: (listener) =>

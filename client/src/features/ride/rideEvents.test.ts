@@ -83,7 +83,7 @@ test('accepts a later snapshot of the same version', async (context) => {
   assert.equal(rides.getRide(RIDE_ID)?.canRate, false);
 });
 
-test('catches up on a status that changed while the socket was down', async (context) => {
+test('fetches a status that changed while the socket was down', async (context) => {
   const { apiServer, socketServer, rides } = await createFixture(context, buildRide());
 
   apiServer.setRide(buildRide({ status: 'accepted' }));
@@ -111,7 +111,7 @@ test('never replaces a position with an older one', async (context) => {
   assert.equal(getDriverPosition()?.lat, 2);
 });
 
-test('forgets the position of a driver who cancelled, late events included', async (context) => {
+test('discards the position of a driver who cancelled, late events included', async (context) => {
   const driverPosition = buildPosition(1, '2026-01-01T10:00:00Z');
   const fixture = await createFixture(context, buildRide({ status: 'accepted', driverPosition }));
 

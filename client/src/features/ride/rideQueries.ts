@@ -8,7 +8,7 @@ import type { CachedUserState } from './rideStateRules';
 
 const OFFER_EXPIRY_CHECK_INTERVAL_MS = 250;
 
-/** `data` is undefined until the server has answered, and a later failure keeps it. */
+/** `data` is undefined until the state is known, and a later failure keeps it. */
 export const useUserState = (): UseQueryResult<CachedUserState> =>
   useQuery(useRuntime().rides.userStateQuery);
 

@@ -27,6 +27,14 @@ export const toCancelledByDriver = (ride: Ride): Ride => ({
   version: ride.version + 1,
 });
 
+/** The user state that `ride` implies. A driver cannot go offline during a ride. */
+export const inferUserState = (ride: Ride): CachedUserState => ({
+  availability: { online: ride.viewerRole === 'driver' },
+  activeRideId: isRideActive(ride.status) ? ride.id : null,
+  completedRideId: null,
+  pendingOffer: null,
+});
+
 export const withRide = (state: CachedUserState, ride: Ride): CachedUserState => {
   if (isRideActive(ride.status)) {
     return { ...state, activeRideId: ride.id, completedRideId: null, pendingOffer: null };

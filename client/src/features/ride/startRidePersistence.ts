@@ -1,0 +1,73 @@
+import { rideSchema, type Ride } from '@sameway/contracts';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
+import type { KeyValueStorage } from '../../ports/Storage';
+import { getServerNowMs } from '../connectivity/serverClock';
+import type { Session } from '../session/createSession';
+import type { RideState } from './createRideState';
+import { USER_STATE_KEY } from './rideKeys';
+
+// The server ends every ride after 6 h, so an older snapshot cannot be of an active one.
+const MAX_SNAPSHOT_AGE_MS = 6 * 3_600_000;
+
+type Dependencies = {
+  rides: RideState;
+  session: Session;
+  queryClient: QueryClient;
+  storage: KeyValueStorage;
+};
+
+const getStorageKey = (userId: string): string => `ride.active.${userId}`;
+
+const loadRide = async (storage: KeyValueStorage, key: string): Promise<Ride | null> => {
+  const json = await storage.getItem(key);
+  if (json === null) return null;
+  const ride = rideSchema.parse(JSON.parse(json));
+  return getServerNowMs() - Date.parse(ride.serverTime) < MAX_SNAPSHOT_AGE_MS ? ride : null;
+};
+
+/**
+ * Stores the active ride, and restores it when the first request for the user state fails. Restoring it
+ * before that request would open a ride that has since ended, and upload positions for it.
+ * Returns the stop function.
+ */
+export const startRidePersistence = ({
+  rides,
+  session,
+  queryClient,
+  storage,
+}: Dependencies): (() => void) => {
+  let savedRide: Ride | null | undefined;
+
+  const getUserId = (): string | undefined => session.store.getState().user?.id;
+
+  const saveRide = (): void => {
+    const userId = getUserId();
+    const ride = rides.getActiveRide();
+    if (userId === undefined || rides.getUserState() === undefined || ride === savedRide) return;
+    savedRide = ride;
+    const key = getStorageKey(userId);
+    const write = ride ? storage.setItem(key, JSON.stringify(ride)) : storage.removeItem(key);
+    write.catch((error: unknown) => console.warn(`Failed to write ${key}`, error));
+  };
+
+  const restoreRide = async (): Promise<void> => {
+    const userId = getUserId();
+    if (userId === undefined || rides.getUserState() !== undefined) return;
+    // With unreadable storage, the ride opens once the server answers.
+    const ride = await loadRide(storage, getStorageKey(userId)).catch(() => null);
+    if (ride && getUserId() === userId) rides.applyStoredRide(ride);
+  };
+
+  const unsubscribers = [
+    rides.subscribe(saveRide),
+    queryClient.getQueryCache().subscribe((event) => {
+      const isFailure = event.type === 'updated' && event.action.type === 'error';
+      if (isFailure && matchQuery({ queryKey: USER_STATE_KEY }, event.query)) void restoreRide();
+    }),
+    session.onSignOut((userId) => storage.removeItem(getStorageKey(userId))),
+  ];
+
+  return () => {
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  };
+};
