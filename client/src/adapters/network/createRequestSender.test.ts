@@ -4,7 +4,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { test, type TestContext } from 'node:test';
-import { ConnectionError } from '../../ports/Transport';
+import { ConnectionError, REQUEST_TIMEOUT_MS } from '../../ports/Transport';
 import { createRequestSender } from './createRequestSender';
 
 const getUrl = (server: Server) => `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
@@ -70,6 +70,16 @@ test('rejects with timeout when the server does not answer', async (context) => 
   const url = await startServer(context, neverRespond);
 
   await assert.rejects(createRequestSender(url, 20)('getUser', {}), { reason: 'timeout' });
+});
+
+test('rejects with timeout when the platform reports the timeout as a network error', async (context) => {
+  context.mock.timers.enable({ apis: ['Date'] });
+  const url = await startServer(context, (request) => {
+    context.mock.timers.tick(REQUEST_TIMEOUT_MS);
+    request.socket.destroy();
+  });
+
+  await assert.rejects(createRequestSender(url)('getUser', {}), { reason: 'timeout' });
 });
 
 test('rejects with unreachable when the connection is reset', async (context) => {

@@ -17,10 +17,12 @@ type RequestParts = { params?: Record<string, string>; query?: object; body?: un
 const GATEWAY_FAILURE_STATUSES = [502, 503, 504];
 const errorResponseSchema = z.object({ error: errorBodySchema });
 
-const translateError = (name: RouteName, error: unknown): unknown => {
+const translateError = (name: RouteName, error: unknown, hasTimeoutElapsed: boolean): unknown => {
   if (!axios.isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) return error;
   if (!error.response) {
-    return new ConnectionError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable', name);
+    // React Native on Android reports OkHttp's call timeout as a network error.
+    const isTimeout = error.code === AxiosError.ETIMEDOUT || hasTimeoutElapsed;
+    return new ConnectionError(isTimeout ? 'timeout' : 'unreachable', name);
   }
   const { status } = error.response;
   const refusal = errorResponseSchema.safeParse(error.response.data);
@@ -43,6 +45,7 @@ export const createRequestSender = (apiUrl: string, timeoutMs = REQUEST_TIMEOUT_
   return async (name, request, accessToken) => {
     const route: RouteDefinition = ROUTES[name];
     const { params, query, body, signal } = request as RequestParts;
+    const sentAtMs = Date.now();
     const response = await httpClient
       .request<unknown>({
         method: route.method,
@@ -56,7 +59,7 @@ export const createRequestSender = (apiUrl: string, timeoutMs = REQUEST_TIMEOUT_
         },
       })
       .catch((error: unknown) => {
-        throw translateError(name, error);
+        throw translateError(name, error, Date.now() - sentAtMs >= timeoutMs);
       });
     if (!isApiResponse(route, response)) throw new ConnectionError('unreachable', name);
     return (route.response && response.data) as RouteResponse<typeof name>;
