@@ -4,7 +4,6 @@ import { buildRide } from '@sameway/dev-app/src/testing/fixtures';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { hideToast } from '../../../components/toastStore';
 import type { PushService } from '../../../ports/PushService';
 import { goHome } from '../../navigation/navigationActions';
 
@@ -32,8 +31,6 @@ const launchFromNotification = (payload: PushPayload) => {
   return renderApp({ state: { activeRide: RIDE }, services: { createPushService: () => push } });
 };
 
-beforeEach(hideToast);
-
 test('opens the chat from the toast of a message that arrives on another screen', async () => {
   const { server, getPath } = await renderRide();
   act(goHome);
@@ -44,12 +41,21 @@ test('opens the chat from the toast of a message that arrives on another screen'
   expect(getPath()).toBe(`/ride/${RIDE.id}/chat`);
 });
 
-test('shows no toast on a screen of that ride', async () => {
+test('shows no toast on the ride’s screen', async () => {
   const { server } = await renderRide();
 
   act(() => server.sendEvent('push:message', CHAT_PUSH));
 
   expect(screen.queryByText(CHAT_PUSH.body)).toBeNull();
+});
+
+test('shows a toast on Share trip, which has no message preview', async () => {
+  const { server } = await renderRide();
+  await act(async () => router.push(`/ride/${RIDE.id}/share`));
+
+  act(() => server.sendEvent('push:message', CHAT_PUSH));
+
+  expect(screen.getByText(CHAT_PUSH.body)).toBeOnTheScreen();
 });
 
 test('shows no toast in the background', async () => {

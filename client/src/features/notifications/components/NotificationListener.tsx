@@ -14,15 +14,17 @@ const openPushScreen = ({ kind, rideId }: PushPayload, rides: RideState): void =
   else if (rides.getActiveRide() === null) goHome();
 };
 
+/** An offer covers every screen. Each screen of a ride but Share trip shows its status and messages. */
+const isShownOnScreen = ({ kind, rideId }: PushPayload, pathname: string): boolean =>
+  kind === 'offer' || (pathname.startsWith(`/ride/${rideId}`) && pathname !== `/ride/${rideId}/share`);
+
 /** Opens the screen of a tapped notification, and shows a toast for a push that arrives in the foreground. */
 export const NotificationListener = (): null => {
   const { push, rides } = useRuntime();
   const pathname = usePathname();
 
   const showPushToast = useEffectEvent((payload: PushPayload): void => {
-    const isRideVisible = pathname.startsWith(`/ride/${payload.rideId}`);
-    // An offer has its own card on every screen.
-    if (AppState.currentState !== 'active' || isRideVisible || payload.kind === 'offer') return;
+    if (AppState.currentState !== 'active' || isShownOnScreen(payload, pathname)) return;
     showToast(payload.body, {
       title: payload.title,
       action: {
