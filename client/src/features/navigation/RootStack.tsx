@@ -4,6 +4,12 @@ import { recordStackState } from './navigationActions';
 import { ACCOUNT_ROUTES, MAIN_ROUTES, MODAL_ROUTES, SIGNED_OUT_ROUTES } from './routeNames';
 import type { AppStage } from './useAppStage';
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 the back swipe starts anywhere by default, where it competes with panning a map.
+  fullScreenGestureEnabled: false,
+};
+
 // A native modal would cover the connection banner, toasts and the driver's offer.
 const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
@@ -15,7 +21,7 @@ const renderScreens = (names: string[], options?: NativeStackNavigationOptions):
 
 export const RootStack = ({ stage }: { stage: AppStage }): ReactElement => (
   <Stack
-    screenOptions={{ headerShown: false }}
+    screenOptions={SCREEN_OPTIONS}
     screenListeners={{ state: (event) => recordStackState(event.data.state) }}
   >
     <Stack.Protected guard={stage === 'main'}>
