@@ -1,3 +1,3 @@
-/** "1 driver", "4 drivers". `noun` must have a regular plural. */
-export const formatCount = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** "1 driver", "4 drivers". */
+export const formatCount = (count: number, singular: string, plural = `${singular}s`): string =>
+  `${count} ${count === 1 ? singular : plural}`;

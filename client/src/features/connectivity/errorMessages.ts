@@ -5,20 +5,18 @@ import {
   type ErrorCode,
   type ErrorDetails,
 } from '@sameway/contracts';
+import { formatCount } from '../../format/count';
 import { ConnectionError } from '../../ports/Transport';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 const SIGNED_OUT_MESSAGE = 'You’ve been signed out. Sign in again to continue.';
 
-const formatCount = (count: number, singular: string, plural: string): string =>
-  `${count} ${count === 1 ? singular : plural}`;
-
 const describeRetryDelay = ({ retryAfterSeconds }: ErrorDetails): string => {
   if (retryAfterSeconds === undefined) return 'Try again in a moment.';
   const delay =
     retryAfterSeconds < 60
-      ? formatCount(Math.max(1, Math.ceil(retryAfterSeconds)), 'second', 'seconds')
-      : formatCount(Math.ceil(retryAfterSeconds / 60), 'minute', 'minutes');
+      ? formatCount(Math.max(1, Math.ceil(retryAfterSeconds)), 'second')
+      : formatCount(Math.ceil(retryAfterSeconds / 60), 'minute');
   return `Try again in ${delay}.`;
 };
 

@@ -16,9 +16,9 @@ const describeProgress = ({ status, viewerRole, rider, driver, dropoff }: Ride):
   return `${getFirstName(driver.displayName)} ${status === 'arrived' ? 'has arrived' : 'is on the way'}`;
 };
 
-type BarProps = { title: string; detail: string; onPress: () => void };
+type RideBarProps = { title: string; detail: string; onPress: () => void };
 
-const Bar = ({ title, detail, onPress }: BarProps): ReactElement => (
+const RideBar = ({ title, detail, onPress }: RideBarProps): ReactElement => (
   <Pressable
     role="button"
     aria-label={`${title}: ${detail}`}
@@ -43,7 +43,7 @@ export const CurrentRideBar = (): ReactElement | null => {
 
   if (activeRide) {
     return (
-      <Bar
+      <RideBar
         title="Ride in progress"
         detail={describeProgress(activeRide)}
         onPress={() => openRide(activeRide.id)}
@@ -52,7 +52,7 @@ export const CurrentRideBar = (): ReactElement | null => {
   }
   if (completedRide?.viewerRole === 'driver' && completedRide.payment?.status === 'pending') {
     return (
-      <Bar
+      <RideBar
         title="Confirm payment"
         detail={getFirstName(completedRide.rider.displayName)}
         onPress={() => openRideCompletion(completedRide.id)}

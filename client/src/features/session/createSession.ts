@@ -67,7 +67,7 @@ export const createSession = ({
     return loadCachedUser().catch(() => api('getUser', {}));
   };
 
-  const restore = async (): Promise<void> => {
+  const restoreSession = async (): Promise<void> => {
     // A failure leaves the stored tokens in place for the next launch.
     const user = await restoreUser().catch(() => null);
     if (store.getState().status !== 'restoring') return;
@@ -75,7 +75,7 @@ export const createSession = ({
     else store.setState({ status: 'signedOut' });
   };
 
-  const whenRestored = restore();
+  const whenRestored = restoreSession();
 
   const session: Session = {
     store,
