@@ -3,6 +3,7 @@ import { createDeferred } from '@sameway/dev-app/src/testing/asyncControl';
 import { buildOffer, buildRide, DRIVER } from '@sameway/dev-app/src/testing/fixtures';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ConnectionError } from '../../ports/Transport';
 import { locationStore } from '../location/state/locationStore';
 import * as mapScreenModule from '../map/MapScreen';
 
@@ -192,6 +193,19 @@ describe('Driver Ride', () => {
     await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Cancel ride' }).at(-1)!));
 
     expect(server.listRequests('cancelRide')).toHaveLength(1);
+  });
+
+  test('shows the ride as cancelled when only the response was lost', async () => {
+    const { server } = await renderRide({ status: 'arrived', remainingPinAttemptCount: 0 });
+    server.routes.cancelRide = () => {
+      server.setRide(buildRide({ status: 'cancelled', cancelledBy: 'driver', viewerRole: 'driver' }));
+      throw new ConnectionError('timeout', 'cancelRide');
+    };
+
+    await pressButton('Cancel ride');
+    await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Cancel ride' }).at(-1)!));
+
+    expect(await screen.findByText('Ride cancelled')).toBeTruthy();
   });
 
   test('keeps the screen awake', async () => {

@@ -1,21 +1,15 @@
 import { getFirstName, type Ride } from '@sameway/contracts';
-import { useMutation } from '@tanstack/react-query';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { showToast } from '../../../components/toastStore';
 import { useScopedDialog } from '../../../components/useScopedDialog';
-import { useRuntime } from '../../../runtime/runtimeContext';
 import { getErrorMessage } from '../../connectivity/errorMessages';
+import { useCancelRide } from '../../liveRide/api/liveRideMutations';
 
 type DriverCancellation = { confirmCancellation: () => void; isCancelling: boolean };
 
 export const useDriverCancellation = (ride: Ride): DriverCancellation => {
-  const { api, rides } = useRuntime();
   const showDialog = useScopedDialog();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => api('cancelRide', { params: { id: ride.id }, body: {} }),
-    onSuccess: () => rides.resynchronize(),
-    onError: (error) => showToast(getErrorMessage(error), { title: 'Not cancelled', tone: 'danger' }),
-  });
+  const { mutate: cancelRide, isPending } = useCancelRide(ride.id);
 
   const confirmCancellation = async (): Promise<void> => {
     const isConfirmed = await showDialog({
@@ -26,7 +20,10 @@ export const useDriverCancellation = (ride: Ride): DriverCancellation => {
       cancelLabel: 'Keep the ride',
       isDestructive: true,
     });
-    if (isConfirmed) mutate();
+    if (!isConfirmed) return;
+    cancelRide(0, {
+      onError: (error) => showToast(getErrorMessage(error), { title: 'Not cancelled', tone: 'danger' }),
+    });
   };
 
   return { confirmCancellation: () => void confirmCancellation(), isCancelling: isPending };

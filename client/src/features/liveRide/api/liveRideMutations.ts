@@ -2,7 +2,7 @@ import type { Ride } from '@sameway/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../../../runtime/runtimeContext';
 
-/** The variable is the fee that the rider was shown. */
+/** The variable is the fee that the rider was shown, or 0 for a driver. */
 export const useCancelRide = (rideId: string): UseMutationResult<void, Error, number> => {
   const { api, rides } = useRuntime();
   return useMutation({
