@@ -40,7 +40,7 @@ export const useStatusAction = (status: DriverStatus): ButtonAction | null => {
     case 'suspended':
       return supportUrl ? { label: 'Contact support', onPress: () => openLink(supportUrl) } : null;
     case 'vehicleMissing':
-      return { label: 'Add your vehicle', onPress: () => router.push('/settings/vehicle') };
+      return { label: 'Add your vehicle', onPress: () => router.navigate('/settings/vehicle') };
     case 'locationUndetermined':
       return { label: 'Allow location', onPress: () => void requestPermission() };
     case 'locationDenied':
