@@ -4,16 +4,17 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { getRideHeadline } from '../liveRide/core/rideStage';
 import { useActiveRide, useRide, useUserState } from '../ride/rideQueries';
 import { openRide, openRideCompletion } from './navigationActions';
 
-const describeProgress = ({ status, viewerRole, rider, driver, dropoff }: Ride): string => {
+const describeProgress = (ride: Ride): string => {
+  const { status, viewerRole, rider, driver, dropoff } = ride;
   if (status === 'in_progress') return `To ${dropoff.label}`;
   if (viewerRole === 'driver') {
     return `${status === 'arrived' ? 'Waiting for' : 'Pick up'} ${getFirstName(rider.displayName)}`;
   }
-  if (!driver) return 'Finding you a driver';
-  return `${getFirstName(driver.displayName)} ${status === 'arrived' ? 'has arrived' : 'is on the way'}`;
+  return driver ? getRideHeadline(ride) : 'Finding you a driver';
 };
 
 type RideBarProps = { title: string; detail: string; onPress: () => void };

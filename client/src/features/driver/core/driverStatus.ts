@@ -1,5 +1,5 @@
 /** What keeps a driver from getting offers. */
-export type DriverObstacle =
+export type IneligibilityReason =
   | 'suspended'
   | 'vehicleMissing'
   | 'locationUndetermined'
@@ -9,7 +9,7 @@ export type DriverObstacle =
   | 'noGps'
   | 'outsideServiceArea';
 
-export type DriverStatus = DriverObstacle | 'loading' | 'onRide' | 'online' | 'offline';
+export type DriverStatus = IneligibilityReason | 'loading' | 'onRide' | 'online' | 'offline';
 
 export type DriverConditions = {
   /** The server's record. Undefined until it has answered. */
@@ -24,7 +24,7 @@ export type DriverConditions = {
   isInServiceArea: boolean | undefined;
 };
 
-/** Of several obstacles, returns the one that the driver has to resolve first. */
+/** Of several reasons for ineligibility, returns the one that the driver has to resolve first. */
 export const getDriverStatus = (conditions: DriverConditions): DriverStatus => {
   const { isOnline, locationPermission } = conditions;
   if (conditions.hasActiveRide) return 'onRide';

@@ -87,7 +87,7 @@ export const createTransitionQueue = (
     const { transitions } = store.getState();
     if (isTransientError(error)) {
       updateState({ transitions: markDelayed(transitions) });
-      if (!isStopped) retryTimer = setTimeout(() => void flush(), RETRY_DELAY_MS);
+      if (!isStopped) retryTimer = setTimeout(() => void flushQueue(), RETRY_DELAY_MS);
       return;
     }
     const remainingTransitions = hasErrorCode(error, 'wrong_pin') ? refusePin(transitions) : [];
@@ -117,7 +117,7 @@ export const createTransitionQueue = (
     }
   };
 
-  const flush = (): Promise<void> => (pendingFlush = pendingFlush.then(sendTransitions));
+  const flushQueue = (): Promise<void> => (pendingFlush = pendingFlush.then(sendTransitions));
 
   const enqueue = ({ rideId, status, pin }: TransitionRequest): Promise<void> => {
     const state = store.getState();
@@ -130,7 +130,7 @@ export const createTransitionQueue = (
       isPinRefused: false,
     });
     updateState({ rideId, transitions, refusal: null });
-    return flush();
+    return flushQueue();
   };
 
   const restoreState = async (): Promise<void> => {
@@ -141,12 +141,12 @@ export const createTransitionQueue = (
     const storedState = await loadState(storage, userId).catch(() => EMPTY_STATE);
     if (getUserId() !== userId || store.getState().rideId !== null) return;
     store.setState(storedState);
-    await flush();
+    await flushQueue();
   };
 
   const unsubscribers = [
     connectivity.store.subscribe(({ status }) => {
-      if (status !== 'offline') void flush();
+      if (status !== 'offline') void flushQueue();
     }),
     session.onSignOut((userId) => {
       store.setState(EMPTY_STATE);

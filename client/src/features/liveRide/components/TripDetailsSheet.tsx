@@ -6,6 +6,7 @@ import { formatDistance } from '../../../format/distance';
 import { formatDuration } from '../../../format/duration';
 import { formatFareRange } from '../../../format/money';
 import { VEHICLE_CLASS_NAMES } from '../../../format/vehicle';
+import { formatPaymentMethod } from '../../payments/core/paymentWording';
 import { TripCard } from './TripCard';
 import { TripFact } from './TripFact';
 
@@ -19,7 +20,10 @@ export const TripDetailsSheet = ({ ride, isOpen, onClose }: TripDetailsSheetProp
         value={`${formatDistance(ride.distanceKm)} · ${formatDuration(ride.durationMin)}`}
       />
       <TripFact label="Estimated fare" value={formatFareRange(ride.fareLow, ride.fareHigh, ride.currency)} />
-      <TripFact label="Payment" value={ride.paymentMethod.label ?? 'Cash'} />
+      <TripFact
+        label="Payment"
+        value={formatPaymentMethod(ride.paymentMethod.type, ride.paymentMethod.label)}
+      />
       {ride.pickupNote ? <TripFact label="Your note" value={ride.pickupNote} /> : null}
     </TripCard>
     <Text variant="caption" tone="muted" className="px-1">

@@ -10,7 +10,7 @@ import { formatDistance } from '../../../../format/distance';
 import { formatDuration } from '../../../../format/duration';
 import { formatFareRange } from '../../../../format/money';
 import { VEHICLE_CLASS_NAMES } from '../../../../format/vehicle';
-import { PAYMENT_TYPE_NAMES } from '../paymentTypeNames';
+import { formatPaymentMethod } from '../../../payments/core/paymentWording';
 import { CountdownRing } from './CountdownRing';
 
 const formatLeg = ({ durationMin, distanceKm }: Pick<Offer, 'durationMin' | 'distanceKm'>): string =>
@@ -18,7 +18,7 @@ const formatLeg = ({ durationMin, distanceKm }: Pick<Offer, 'durationMin' | 'dis
 
 export const OfferDetails = ({ offer }: { offer: Offer }): ReactElement => {
   const { rider, pickupRoute } = offer;
-  const paymentName = PAYMENT_TYPE_NAMES[offer.paymentType];
+  const paymentName = formatPaymentMethod(offer.paymentType, null);
 
   return (
     <View className="gap-3.5">

@@ -5,7 +5,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { RatingLabel } from '../../../../components/RatingLabel';
 import { Text } from '../../../../components/Text';
 import { formatFareRange } from '../../../../format/money';
-import { PAYMENT_TYPE_NAMES } from '../paymentTypeNames';
+import { formatPaymentMethod } from '../../../payments/core/paymentWording';
 
 /** The rider with the fare and the means of payment. It fills the free width of a row. */
 export const RiderSummary = ({ ride }: { ride: Ride }): ReactElement => {
@@ -25,7 +25,7 @@ export const RiderSummary = ({ ride }: { ride: Ride }): ReactElement => {
           </View>
         </View>
         <Text variant="caption" tone="muted">
-          {`${fareRange} · ${PAYMENT_TYPE_NAMES[ride.paymentMethod.type]}`}
+          {`${fareRange} · ${formatPaymentMethod(ride.paymentMethod.type, null)}`}
         </Text>
       </View>
     </View>
