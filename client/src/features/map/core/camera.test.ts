@@ -33,6 +33,19 @@ test('fits a circle to the shorter side of the viewport', () => {
   assert.equal(Math.round(6 / camera.kmPerPoint), 358);
 });
 
+test('centres a single point in a short viewport', () => {
+  assert.deepEqual(framePoints([CENTER], { width: 320, height: 96 }).center, CENTER);
+});
+
+test('leaves room for a label above the northernmost point in a short viewport', () => {
+  const northPoint = { ...CENTER, lat: CENTER.lat + 0.02 };
+
+  const { bounds, kmPerPoint } = framePoints([CENTER, northPoint], { width: 320, height: 96 });
+
+  const topMarginKm = measureDistanceKm(northPoint, { ...northPoint, lat: bounds.north });
+  assert.equal(Math.round(topMarginKm / kmPerPoint), 48);
+});
+
 test('contains every point in a viewport of any size', () => {
   const pointArbitrary = fc.record({
     lat: fc.double({ min: 59, max: 60, noNaN: true }),

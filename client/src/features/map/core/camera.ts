@@ -6,10 +6,11 @@ export const KM_PER_LATITUDE_DEGREE = 111.195;
 /** The closest scale of each zoom, in kilometres per screen point. */
 const KM_PER_POINT = { street: 0.0012, neighborhood: 0.0036, district: 0.008 };
 
-// Room for a marker and its label around the outermost points.
-const MARKER_MARGIN = { horizontal: 64, vertical: 56 };
+// Room around the outermost points for a marker, its label and the floating buttons.
+const MARKER_MARGIN = { horizontal: 80, vertical: 56 };
 const CIRCLE_MARGIN = { horizontal: 16, vertical: 16 };
-const MAX_MARGIN_FRACTION = 0.3;
+// Labels are above their markers, so a short viewport keeps more of its top margin than of its bottom one.
+const MAX_MARGIN_FRACTION = { side: 0.3, top: 0.5, bottom: 0.2 };
 
 export type MapZoom = keyof typeof KM_PER_POINT;
 export type ViewportSize = { width: number; height: number };
@@ -38,21 +39,32 @@ export const encloseCoordinates = (points: readonly Coordinates[]): MapBounds =>
   };
 };
 
-const subtractMargins = (length: number, margin: number): number =>
-  length - 2 * Math.min(margin, length * MAX_MARGIN_FRACTION);
+const getMargins = (radiusKm: number, { width, height }: ViewportSize): typeof MAX_MARGIN_FRACTION => {
+  const { horizontal, vertical } = radiusKm > 0 ? CIRCLE_MARGIN : MARKER_MARGIN;
+  return {
+    side: Math.min(horizontal, width * MAX_MARGIN_FRACTION.side),
+    top: Math.min(vertical, height * MAX_MARGIN_FRACTION.top),
+    bottom: Math.min(vertical, height * MAX_MARGIN_FRACTION.bottom),
+  };
+};
 
-/** The closest camera, no closer than `target.zoom`, that centres the target in the viewport. */
+/** The closest camera, no closer than `target.zoom`, that centres the target as far as the margins allow. */
 export const frameTarget = ({ bounds, radiusKm, zoom }: CameraTarget, viewport: ViewportSize): Camera => {
-  const center = { lat: (bounds.south + bounds.north) / 2, lng: (bounds.west + bounds.east) / 2 };
-  const kmPerLongitudeDegree = getKmPerLongitudeDegree(center.lat);
+  const middleLat = (bounds.south + bounds.north) / 2;
+  const kmPerLongitudeDegree = getKmPerLongitudeDegree(middleLat);
   const widthKm = (bounds.east - bounds.west) * kmPerLongitudeDegree + 2 * radiusKm;
   const heightKm = (bounds.north - bounds.south) * KM_PER_LATITUDE_DEGREE + 2 * radiusKm;
-  const margin = radiusKm > 0 ? CIRCLE_MARGIN : MARKER_MARGIN;
+  const margins = getMargins(radiusKm, viewport);
   const kmPerPoint = Math.max(
     KM_PER_POINT[zoom],
-    widthKm / subtractMargins(viewport.width, margin.horizontal),
-    heightKm / subtractMargins(viewport.height, margin.vertical),
+    widthKm / (viewport.width - 2 * margins.side),
+    heightKm / (viewport.height - margins.top - margins.bottom),
   );
+  const northwardShiftKm = Math.max(0, heightKm / 2 + (margins.top - viewport.height / 2) * kmPerPoint);
+  const center = {
+    lat: middleLat + northwardShiftKm / KM_PER_LATITUDE_DEGREE,
+    lng: (bounds.west + bounds.east) / 2,
+  };
   const latitudeRadius = (viewport.height * kmPerPoint) / KM_PER_LATITUDE_DEGREE / 2;
   const longitudeRadius = (viewport.width * kmPerPoint) / kmPerLongitudeDegree / 2;
   return {
