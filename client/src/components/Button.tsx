@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { fillClass: 'bg-primary', disabledFillClass: 'bg-fill', tone: 'onPrimary' },
   secondary: { fillClass: 'bg-fill', disabledFillClass: 'bg-fill', tone: 'foreground' },
   danger: { fillClass: 'bg-danger-fill', disabledFillClass: 'bg-fill', tone: 'danger' },
+  emergency: { fillClass: 'bg-danger', disabledFillClass: 'bg-fill', tone: 'background' },
   text: { fillClass: 'bg-transparent', disabledFillClass: 'bg-transparent', tone: 'accent' },
 } as const;
 

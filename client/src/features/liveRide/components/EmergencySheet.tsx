@@ -28,7 +28,7 @@ const CallButton = ({ emergencyNumber }: { emergencyNumber: string }): ReactElem
       )}
       <Button
         label={`Call ${emergencyNumber}`}
-        variant="danger"
+        variant="emergency"
         size="large"
         icon={Phone}
         onPress={startCall}
