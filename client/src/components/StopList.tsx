@@ -1,10 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { StopMarker, type StopKind } from './StopMarker';
+import { STOP_NAMES, StopMarker, type StopKind } from './StopMarker';
 import { Text } from './Text';
-
-const STOP_NAMES: Record<StopKind, string> = { pickup: 'Pickup', dropoff: 'Drop-off' };
 
 type Stop = { label: string; detail?: string };
 type StopStyleProps = { isBold?: boolean; numberOfLines?: number };

@@ -1,8 +1,8 @@
 import countryNames from 'countries-list/minimal/countries.en.min.json';
 import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js';
+import { normalizeSearchText } from '../format/searchText';
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
 // Hermes has no Intl.DisplayNames.
 const NAMES_BY_CODE: Partial<Record<CountryCode, string>> = countryNames;
@@ -18,16 +18,13 @@ export const getCountry = (code: CountryCode): Country => ({
   callingCode: `+${getCountryCallingCode(code)}`,
 });
 
-const normalizeName = (name: string): string =>
-  name.trim().toLowerCase().normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
-
 /** Matches part of a name, an ISO code or the start of a calling code, and sorts by name. */
 export const searchCountries = (query: string): Country[] => {
-  const normalizedQuery = normalizeName(query);
+  const normalizedQuery = normalizeSearchText(query);
   const callingCodePrefix = `+${normalizedQuery.replace(/^(\+|00)/, '')}`;
   return getCountries()
     .map(getCountry)
-    .map((country) => ({ country, normalizedName: normalizeName(country.name) }))
+    .map((country) => ({ country, normalizedName: normalizeSearchText(country.name) }))
     .filter(
       ({ country, normalizedName }) =>
         normalizedName.includes(normalizedQuery) ||

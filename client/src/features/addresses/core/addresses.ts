@@ -1,4 +1,5 @@
 import { measureDistanceKm, type Address, type Coordinates, type SavedAddress } from '@sameway/contracts';
+import { normalizeSearchText } from '../../../format/searchText';
 
 /** A point of a route. One that came from the GPS or the map has no label until it is reverse geocoded. */
 export type Stop = Address | Coordinates;
@@ -39,12 +40,7 @@ export const excludeAddresses = <Item extends Address>(
       ),
   );
 
-const splitWords = (text: string): string[] =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .split(/[\s,]+/);
+const splitWords = (text: string): string[] => normalizeSearchText(text).split(/[\s,]+/);
 
 /** Whether every word of `query` starts a word of `text`, ignoring case and accents. */
 export const matchesQuery = (text: string, query: string): boolean => {

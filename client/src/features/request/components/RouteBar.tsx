@@ -3,13 +3,11 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
-import { StopMarker, type StopKind } from '../../../components/StopMarker';
+import { STOP_NAMES, StopMarker, type StopKind } from '../../../components/StopMarker';
 import { Text } from '../../../components/Text';
 import { FLOATING_SHADOW } from '../../../theme/shadows';
 import { goBack } from '../../navigation/navigationActions';
 import { openRouteSearch } from '../planningActions';
-
-const STOP_NAMES = { pickup: 'Pickup', dropoff: 'Drop-off' };
 
 const StopButton = ({ kind, address }: { kind: StopKind; address: Address | null }): ReactElement => (
   <Pressable

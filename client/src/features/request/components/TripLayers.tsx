@@ -1,5 +1,6 @@
 import type { Coordinates, QuoteOption, Quote } from '@sameway/contracts';
 import type { ReactElement } from 'react';
+import { STOP_NAMES } from '../../../components/StopMarker';
 import { formatDuration } from '../../../format/duration';
 import { formatTime } from '../../../format/time';
 import { useServerNow } from '../../connectivity/useServerNow';
@@ -30,7 +31,7 @@ export const TripLayers = ({ pickup, dropoff, quote, option }: TripLayersProps):
           pickup: formatDuration(etaMin),
           dropoff: `Arrive ${formatTime(nowMs + (etaMin + quote.durationMin) * 60_000)}`,
         }
-      : { pickup: 'Pickup', dropoff: 'Drop-off' };
+      : STOP_NAMES;
 
   return (
     <>
