@@ -1,14 +1,12 @@
 import { createDeferred } from '@sameway/dev-app/src/testing/asyncControl';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { buildGeocodingResult, REQUEST_ROUTES, toPage } from '@sameway/dev-app/src/testing/requestFixtures';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { useRideDraft } from './state/rideDraft';
 
 const PRECISE_POSITION = { lat: 51.340412, lng: 12.370687 };
-
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
 
 const renderHome = (options: Parameters<typeof renderApp>[0] = {}) =>
   renderApp({ ...options, routes: { ...REQUEST_ROUTES, ...options.routes } });
@@ -61,6 +59,17 @@ test('shows the details of a tapped car', async () => {
 
   expect(screen.getByText('4.9 · 212 ratings')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('closes the details of a car on the back button', async () => {
+    await renderHome();
+    await pressButton(/^Nearby car: Daniel/);
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Driver nearby')).toBeNull();
+  });
+}
 
 test('asks for the pickup when the location is approximate', async () => {
   const { getPath } = await renderHome({ deviceState: { locationPermission: 'approximate' } });

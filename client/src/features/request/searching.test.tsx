@@ -1,14 +1,11 @@
 import { ApiError, type Ride } from '@sameway/contracts';
 import { buildRide } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { REQUEST_ROUTES } from '@sameway/dev-app/src/testing/requestFixtures';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 const NEW_RIDE_ID = '00000000-0000-4000-8000-000000000201';
-
-const pressButton = async (name: string) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
 
 const renderSearch = async (overrides: Partial<Ride> = {}) => {
   const app = await renderApp({ routes: REQUEST_ROUTES, state: { activeRide: buildRide(overrides) } });

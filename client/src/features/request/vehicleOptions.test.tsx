@@ -1,13 +1,10 @@
 import { ApiError, type ErrorCode, type RideRequest } from '@sameway/contracts';
 import { buildRide } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { REQUEST_ROUTES, SAVED_GYM } from '@sameway/dev-app/src/testing/requestFixtures';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ConnectionError } from '../../ports/Transport';
-
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-};
 
 const renderOptions = async (options: Parameters<typeof renderApp>[0] = {}) => {
   const app = await renderApp({ ...options, routes: { ...REQUEST_ROUTES, ...options.routes } });

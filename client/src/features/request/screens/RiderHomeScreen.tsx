@@ -2,6 +2,7 @@ import type { Coordinates, NearbyDriver } from '@sameway/contracts';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
+import { useBackButton } from '../../../components/useBackButton';
 import { LocationBanner } from '../../location/components/LocationBanner';
 import { MapCamera } from '../../map/layers/MapCamera';
 import { MapStop } from '../../map/layers/MapStop';
@@ -29,6 +30,7 @@ export const RiderHomeScreen = (): ReactElement => {
 
   const selectDriver = (driver: NearbyDriver): void => setSelection({ driver });
   const clearSelection = (): void => setSelection({});
+  useBackButton(tappedDriver || point ? clearSelection : null);
 
   return (
     <MapScreen
