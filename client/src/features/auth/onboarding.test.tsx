@@ -1,12 +1,9 @@
 import { RIDER } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const NEW_USER = { ...RIDER, role: null, displayName: null, phone: '+16045550142' };
-
-const pressButton = async (name: string) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
 
 test('saves the chosen role and the trimmed name', async () => {
   const { server, getPath } = await renderApp({

@@ -1,5 +1,6 @@
 import { ApiError } from '@sameway/contracts';
 import { buildRide, DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -8,10 +9,6 @@ const path = '/settings';
 
 const failRequest = (): never => {
   throw new ApiError('internal_error', 'The test refuses the request');
-};
-
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
 };
 
 const confirmDialog = async (title: string, buttonName: string) => {
@@ -27,6 +24,19 @@ const openSettingsDuringRide = async (viewerRole: 'rider' | 'driver') => {
   act(() => router.dismissTo(path));
   return app;
 };
+
+test('opens a screen once after a double tap', async () => {
+  const { getPath } = await renderApp({ path });
+  const aboutRow = await screen.findByRole('button', { name: 'About Sameway' });
+  act(() => {
+    fireEvent.press(aboutRow);
+    fireEvent.press(aboutRow);
+  });
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(getPath()).toBe(path));
+});
 
 describe('preferences', () => {
   test('saves a toggle', async () => {

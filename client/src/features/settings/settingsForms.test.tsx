@@ -1,5 +1,6 @@
 import { ApiError, type TrustedContact } from '@sameway/contracts';
 import { DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -8,10 +9,6 @@ const PHOTO_URL = 'https://sameway.test/photos/1';
 
 const failRequest = (): never => {
   throw new ApiError('internal_error', 'The test refuses the request');
-};
-
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
 };
 
 describe('profile', () => {

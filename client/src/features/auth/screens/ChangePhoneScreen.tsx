@@ -13,7 +13,7 @@ export const ChangePhoneScreen = (): ReactElement => {
       message={`You sign in with ${formatPhone(user.phone)}. We’ll text a code to the new number to confirm it.`}
       currentPhone={user.phone}
       onCodeSent={(phone) => {
-        router.push({ pathname: '/settings/phone-code', params: { phone } });
+        router.navigate({ pathname: '/settings/phone-code', params: { phone } });
       }}
     />
   );

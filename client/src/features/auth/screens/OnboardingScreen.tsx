@@ -88,7 +88,7 @@ export const OnboardingScreen = (): ReactElement => {
               variant="text"
               size="compact"
               onPress={() => {
-                router.push('/settings/phone');
+                router.navigate('/settings/phone');
               }}
               className="-ml-4 -mr-3"
             />

@@ -10,7 +10,7 @@ export const PhoneScreen = (): ReactElement => {
       title="What’s your number?"
       message="We’ll text you a code to sign in or create your account."
       onCodeSent={(phone) => {
-        router.push({ pathname: '/code', params: { phone } });
+        router.navigate({ pathname: '/code', params: { phone } });
       }}
     >
       <LegalLinks />

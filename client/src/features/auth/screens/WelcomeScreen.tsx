@@ -22,7 +22,7 @@ export const WelcomeScreen = (): ReactElement => {
         <Button
           label="Sign in with phone"
           onPress={() => {
-            router.push('/phone');
+            router.navigate('/phone');
           }}
         />
       }

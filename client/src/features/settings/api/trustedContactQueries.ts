@@ -1,33 +1,13 @@
 import type { TrustedContact } from '@sameway/contracts';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../../runtime/runtimeContext';
-import { hasErrorCode } from '../../connectivity/errorMessages';
+import { ignoreNotFound } from '../../connectivity/ignoreNotFound';
+import { useListCache } from '../../connectivity/useListCache';
 
 const TRUSTED_CONTACTS_KEY = ['trustedContacts'];
 
 /** `id` is absent until the contact has been saved. */
 type TrustedContactDraft = Omit<TrustedContact, 'id'> & { id?: string };
-
-const updateCache = (
-  queryClient: QueryClient,
-  update: (contacts: TrustedContact[]) => TrustedContact[],
-): void => {
-  queryClient.setQueryData<TrustedContact[]>(
-    TRUSTED_CONTACTS_KEY,
-    (contacts) => contacts && update(contacts),
-  );
-};
-
-// A request that timed out may still have changed the list, so failures refetch too.
-const refetchContacts = (queryClient: QueryClient): void =>
-  void queryClient.invalidateQueries({ queryKey: TRUSTED_CONTACTS_KEY });
 
 export const useTrustedContacts = (): UseQueryResult<TrustedContact[]> => {
   const api = useApi();
@@ -39,33 +19,23 @@ export const useTrustedContacts = (): UseQueryResult<TrustedContact[]> => {
 
 export const useSaveTrustedContact = (): UseMutationResult<TrustedContact, Error, TrustedContactDraft> => {
   const api = useApi();
-  const queryClient = useQueryClient();
+  const { upsertItem, refetchItems } = useListCache<TrustedContact>(TRUSTED_CONTACTS_KEY);
   return useMutation({
     mutationFn: ({ id, ...body }: TrustedContactDraft) =>
       id === undefined
         ? api('addTrustedContact', { body })
         : api('updateTrustedContact', { params: { id }, body }),
-    onSuccess: (savedContact) =>
-      updateCache(queryClient, (contacts) =>
-        contacts.some(({ id }) => id === savedContact.id)
-          ? contacts.map((contact) => (contact.id === savedContact.id ? savedContact : contact))
-          : [...contacts, savedContact],
-      ),
-    onSettled: () => refetchContacts(queryClient),
+    onSuccess: upsertItem,
+    onSettled: refetchItems,
   });
 };
 
 export const useRemoveTrustedContact = (): UseMutationResult<void, Error, string> => {
   const api = useApi();
-  const queryClient = useQueryClient();
+  const { removeItem, refetchItems } = useListCache<TrustedContact>(TRUSTED_CONTACTS_KEY);
   return useMutation({
-    mutationFn: (id: string) =>
-      api('removeTrustedContact', { params: { id } }).catch((error: unknown) => {
-        // A retry after a lost response finds the contact already removed.
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      }),
-    onSuccess: (_result, id) =>
-      updateCache(queryClient, (contacts) => contacts.filter((contact) => contact.id !== id)),
-    onSettled: () => refetchContacts(queryClient),
+    mutationFn: (id: string) => api('removeTrustedContact', { params: { id } }).catch(ignoreNotFound),
+    onSuccess: (_result, id) => removeItem(id),
+    onSettled: refetchItems,
   });
 };

@@ -1,8 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../components/ListRow';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { useExportData } from '../api/accountMutations';
-import { showFailureToast } from './showFailureToast';
 
 export const ExportRow = (): ReactElement => {
   const dataExport = useExportData();

@@ -5,9 +5,9 @@ import { Avatar } from '../../../components/Avatar';
 import { showDialog } from '../../../components/dialogStore';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { formatPhone } from '../../../format/phone';
 import { useRemoveTrustedContact } from '../api/trustedContactQueries';
-import { showFailureToast } from './showFailureToast';
 
 type TrustedContactRowProps = { contact: TrustedContact; onEdit: () => void };
 

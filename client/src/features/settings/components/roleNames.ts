@@ -3,4 +3,4 @@ import type { User } from '@sameway/contracts';
 export const getRoleName = ({ role }: User): string => (role === 'driver' ? 'Driver' : 'Rider');
 
 /** The other party to the user's rides, in the plural. */
-export const getCounterpartName = ({ role }: User): string => (role === 'driver' ? 'Riders' : 'Drivers');
+export const getCounterpartRoleName = ({ role }: User): string => (role === 'driver' ? 'Riders' : 'Drivers');

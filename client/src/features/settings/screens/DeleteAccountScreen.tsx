@@ -8,6 +8,7 @@ import { showDialog } from '../../../components/dialogStore';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListGroup } from '../../../components/ListGroup';
 import { Screen } from '../../../components/Screen';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toastStore';
 import { openRide } from '../../navigation/navigationActions';
@@ -15,7 +16,6 @@ import { useActiveRide } from '../../ride/rideQueries';
 import { useDeleteAccount } from '../api/accountMutations';
 import { DeletionSummary } from '../components/DeletionSummary';
 import { ExportRow } from '../components/ExportRow';
-import { showFailureToast } from '../components/showFailureToast';
 
 const DeletionRefusal = ({ rideId }: { rideId: string }): ReactElement => (
   <>

@@ -44,7 +44,7 @@ export const SettingsScreen = (): ReactElement => {
           icon={Bookmark}
           title="Saved addresses"
           subtitle="Home, work and other favourites"
-          onPress={() => router.push('/settings/saved-addresses')}
+          onPress={() => router.navigate('/settings/saved-addresses')}
         />
         <RoleSwitchRow user={user} />
       </ListGroup>
@@ -54,11 +54,11 @@ export const SettingsScreen = (): ReactElement => {
           icon={Trash2}
           title="Delete account"
           isDestructive
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </ListGroup>
       <ListGroup title="App">
-        <ListRow icon={Info} title="About Sameway" onPress={() => router.push('/settings/about')} />
+        <ListRow icon={Info} title="About Sameway" onPress={() => router.navigate('/settings/about')} />
         <SignOutRow />
       </ListGroup>
     </Screen>

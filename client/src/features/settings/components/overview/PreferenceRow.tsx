@@ -2,10 +2,10 @@ import type { PrivacyPrefs } from '@sameway/contracts';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../../components/ListRow';
+import { showFailureToast } from '../../../../components/showFailureToast';
 import { Skeleton } from '../../../../components/Skeleton';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { usePrivacyPrefs, useUpdatePrivacyPrefs } from '../../api/privacyQueries';
-import { showFailureToast } from '../showFailureToast';
 
 type PreferenceRowProps = {
   name: keyof PrivacyPrefs;

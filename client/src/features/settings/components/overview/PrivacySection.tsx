@@ -20,7 +20,7 @@ const TrustedContactsRow = (): ReactElement => {
       icon={UsersRound}
       title="Trusted contacts"
       value={contacts && `${contacts.length} of ${MAX_TRUSTED_CONTACT_COUNT}`}
-      onPress={() => router.push('/settings/trusted-contacts')}
+      onPress={() => router.navigate('/settings/trusted-contacts')}
     />
   );
 };

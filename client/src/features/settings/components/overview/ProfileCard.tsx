@@ -16,7 +16,7 @@ export const ProfileCard = ({ user }: { user: User }): ReactElement => {
   return (
     <Card
       label={`Profile: ${displayName}, ${getRoleName(user)}`}
-      onPress={() => router.push('/settings/profile')}
+      onPress={() => router.navigate('/settings/profile')}
       className="flex-row items-center gap-3"
     >
       <Avatar name={displayName} photoUrl={user.photoUrl} />

@@ -4,11 +4,11 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { showDialog } from '../../../../components/dialogStore';
 import { ListRow } from '../../../../components/ListRow';
+import { showFailureToast } from '../../../../components/showFailureToast';
 import { showToast } from '../../../../components/toastStore';
 import { useActiveRide } from '../../../ride/rideQueries';
 import { useSwitchRole } from '../../api/profileQueries';
 import { useRideRefusal } from '../../hooks/useRideRefusal';
-import { showFailureToast } from '../showFailureToast';
 
 const WORDING_BY_TARGET_ROLE = {
   driver: {
@@ -32,7 +32,7 @@ export const RoleSwitchRow = ({ user }: { user: User }): ReactElement => {
   const { label, subtitle, consequence } = WORDING_BY_TARGET_ROLE[targetRole];
 
   const finishSwitch = (): void => {
-    if (targetRole === 'driver' && !user.vehicle) router.push('/settings/vehicle');
+    if (targetRole === 'driver' && !user.vehicle) router.navigate('/settings/vehicle');
     else showToast(`You’re now a ${targetRole}`, { tone: 'success' });
   };
 

@@ -2,10 +2,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { showDialog } from '../../../../components/dialogStore';
 import { ListRow } from '../../../../components/ListRow';
+import { showFailureToast } from '../../../../components/showFailureToast';
 import { useActiveRide, useAvailability } from '../../../ride/rideQueries';
 import { useSignOut } from '../../api/accountMutations';
 import { useRideRefusal } from '../../hooks/useRideRefusal';
-import { showFailureToast } from '../showFailureToast';
 
 export const SignOutRow = (): ReactElement => {
   const activeRide = useActiveRide();

@@ -18,7 +18,7 @@ export const VehicleCard = ({ vehicle }: { vehicle: Vehicle | null }): ReactElem
   return (
     <Card
       label={`Vehicle: ${title}, ${subtitle}`}
-      onPress={() => router.push('/settings/vehicle')}
+      onPress={() => router.navigate('/settings/vehicle')}
       className="mt-3 flex-row items-center gap-3"
     >
       <VehicleArtwork

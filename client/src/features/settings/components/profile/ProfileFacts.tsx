@@ -10,18 +10,18 @@ import { ListRow } from '../../../../components/ListRow';
 import { RatingLabel } from '../../../../components/RatingLabel';
 import { formatPhone } from '../../../../format/phone';
 import { formatDate } from '../../../../format/time';
-import { getCounterpartName } from '../roleNames';
+import { getCounterpartRoleName } from '../roleNames';
 
 export const ProfileFacts = ({ user }: { user: User }): ReactElement => {
   const router = useRouter();
   return (
     <View>
-      <ListGroup title="Phone number" footnote={`${getCounterpartName(user)} never see your number.`}>
+      <ListGroup title="Phone number" footnote={`${getCounterpartRoleName(user)} never see your number.`}>
         <ListRow
           icon={Smartphone}
           title={formatPhone(user.phone)}
           value="Change"
-          onPress={() => router.push('/settings/phone')}
+          onPress={() => router.navigate('/settings/phone')}
         />
       </ListGroup>
       <ListGroup title="You on Sameway">

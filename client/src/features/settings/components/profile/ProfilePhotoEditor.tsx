@@ -10,7 +10,7 @@ import { showDialog } from '../../../../components/dialogStore';
 import { Text } from '../../../../components/Text';
 import { useRemoveUserPhoto, useUploadUserPhoto } from '../../api/profileQueries';
 import { usePickPhoto } from '../../hooks/usePickPhoto';
-import { getCounterpartName } from '../roleNames';
+import { getCounterpartRoleName } from '../roleNames';
 
 const AVATAR_SIZE_POINTS = 112;
 
@@ -29,7 +29,7 @@ export const ProfilePhotoEditor = ({ user }: { user: User }): ReactElement => {
   const confirmRemoval = async (): Promise<void> => {
     const isConfirmed = await showDialog({
       title: 'Remove your photo?',
-      message: `${getCounterpartName(user)} will see your initial instead.`,
+      message: `${getCounterpartRoleName(user)} will see your initial instead.`,
       confirmLabel: 'Remove photo',
       isDestructive: true,
       icon: Trash2,
@@ -70,7 +70,7 @@ export const ProfilePhotoEditor = ({ user }: { user: User }): ReactElement => {
         )}
       </View>
       <Text variant="caption" tone="muted" className="text-center">
-        A clear photo helps {getCounterpartName(user).toLowerCase()} spot you at pickup.
+        A clear photo helps {getCounterpartRoleName(user).toLowerCase()} spot you at pickup.
       </Text>
       {upload.isError && (
         <FailureBanner error={upload.error} onRetry={() => upload.mutate(upload.variables)} />

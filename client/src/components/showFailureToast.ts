@@ -1,5 +1,5 @@
-import { showToast } from '../../../components/toastStore';
-import { getErrorMessage } from '../../connectivity/errorMessages';
+import { getErrorMessage } from '../features/connectivity/errorMessages';
+import { showToast } from './toastStore';
 
 export const showFailureToast = (title: string, error: unknown): void =>
   showToast(getErrorMessage(error), { tone: 'danger', title });
