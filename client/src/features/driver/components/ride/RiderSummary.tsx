@@ -16,7 +16,7 @@ export const RiderSummary = ({ ride }: { ride: Ride }): ReactElement => {
     <View className="flex-1 flex-row items-center gap-3">
       <Avatar name={displayName} photoUrl={photoUrl} size={48} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text weight="bold" numberOfLines={1} className="shrink">
             {displayName}
           </Text>
