@@ -43,7 +43,7 @@ export const encodePolyline = (points: readonly Coordinates[]): string =>
 export const decodePolyline = (encoded: string): Coordinates[] =>
   polyline.decode(encoded, POLYLINE_PRECISION).map(([lat, lng]) => ({ lat, lng }));
 
-/** Rounds to three decimals (about 110 m), the precision of every position sent outside a ride. */
+/** Rounds to three decimals (about 110 m), the precision of a query for nearby drivers or addresses. */
 export const coarsenCoordinates = ({ lat, lng }: Coordinates): Coordinates => ({
   lat: Number(lat.toFixed(3)),
   lng: Number(lng.toFixed(3)),

@@ -2,6 +2,7 @@ import type { Ride, RideStatus } from './rides';
 
 export const FREE_CANCELLATION_MS = 120_000;
 export const DRIVER_UNREACHABLE_MS = 300_000;
+export const MAX_RIDE_DURATION_MS = 6 * 3_600_000;
 const OVERDUE_MARGIN_MIN = 15;
 
 export const isRideAssigned = (status: RideStatus): boolean =>

@@ -1,13 +1,10 @@
-import { rideSchema, type Ride } from '@sameway/contracts';
+import { MAX_RIDE_DURATION_MS, rideSchema, type Ride } from '@sameway/contracts';
 import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../../ports/Storage';
 import { getServerNowMs } from '../connectivity/serverClock';
 import type { Session } from '../session/createSession';
 import type { RideState } from './createRideState';
 import { USER_STATE_KEY } from './rideKeys';
-
-// The server ends every ride after 6 h, so an older snapshot cannot be of an active one.
-const MAX_SNAPSHOT_AGE_MS = 6 * 3_600_000;
 
 type Dependencies = {
   rides: RideState;
@@ -22,7 +19,7 @@ const loadRide = async (storage: KeyValueStorage, key: string): Promise<Ride | n
   const json = await storage.getItem(key);
   if (json === null) return null;
   const ride = rideSchema.parse(JSON.parse(json));
-  return getServerNowMs() - Date.parse(ride.serverTime) < MAX_SNAPSHOT_AGE_MS ? ride : null;
+  return getServerNowMs() - Date.parse(ride.serverTime) < MAX_RIDE_DURATION_MS ? ride : null;
 };
 
 /**

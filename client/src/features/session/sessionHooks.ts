@@ -5,7 +5,7 @@ import type { Session } from './createSession';
 
 export const useSession = (): Session => useRuntime().session;
 
-export const useOptionalUser = (): User | null => useStore(useSession().store, (state) => state.user);
+const useOptionalUser = (): User | null => useStore(useSession().store, (state) => state.user);
 
 /** For screens behind the sign-in guard. */
 export const useCurrentUser = (): User => {

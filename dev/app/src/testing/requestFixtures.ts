@@ -20,7 +20,7 @@ export const SAVED_GYM: SavedAddress = {
   address: { lat: 51.35, lng: 12.38, label: '7 Quay Street' },
 };
 
-export const NEARBY_DRIVER: NearbyDriver = {
+const NEARBY_DRIVER: NearbyDriver = {
   id: 'listing-1',
   firstName: 'Daniel',
   ratingAvg: 4.9,

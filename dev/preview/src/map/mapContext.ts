@@ -4,7 +4,7 @@ import { createContext, use, useLayoutEffect } from 'react';
 
 export const MapContext = createContext<MapLibreMap | null>(null);
 
-export const useMap = (): MapLibreMap => {
+const useMap = (): MapLibreMap => {
   const map = use(MapContext);
   if (!map) throw new Error('A map layer must be a child of the map surface');
   return map;

@@ -6,15 +6,13 @@ import {
   type EarningsTotal,
   type Payment,
 } from '@sameway/contracts';
-import {
-  addDays,
-  addWeeks,
-  eachDayOfInterval,
-  endOfISOWeek,
-  formatISO,
-  startOfDay,
-  startOfISOWeek,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { formatISO } from 'date-fns/formatISO';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { CityRecord } from '../../ports/CityRepository';
 import type { PaymentRecord } from '../../ports/PaymentRepository';
 import type { RideDependencies } from '../rides/rideDependencies';

@@ -1,10 +1,9 @@
+import { MAX_RIDE_DURATION_MS } from '@sameway/contracts';
 import { applyCompletion, getUnattendedEndTime, measureCompletion } from './completeRide';
 import { publishRideChange } from './publishRide';
 import type { RideDependencies } from './rideDependencies';
 import { endRide } from './rideUpdates';
 import { loadRideView } from './rideView';
-
-const MAX_RIDE_DURATION_MS = 6 * 3_600_000;
 
 const endOverdueRide = async (dependencies: RideDependencies, rideId: string): Promise<void> => {
   const { database, time } = dependencies;
