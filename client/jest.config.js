@@ -29,4 +29,8 @@ const createProject = (platform) => ({
 });
 
 // The first test of a file also pays for transforming the modules that it loads lazily.
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};
