@@ -1,7 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import type { CountryCode } from 'libphonenumber-js';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { searchCountries } from './countries';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -30,12 +30,13 @@ export const CountryList = ({ selectedCode, onSelect }: CountryListProps): React
         onChangeText={setQuery}
         className="px-5 pb-2"
       />
-      <FlatList
+      {/* On iOS a sheet inherits its screen's ScrollView context, in which a FlatList logs an error. */}
+      <FlashList
         data={countries}
         keyExtractor={({ code }) => code}
-        initialNumToRender={16}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="px-1"
+        contentContainerStyle={{ paddingHorizontal: 4 }}
         renderItem={({ item: country }) => (
           <ListRow
             title={country.name}

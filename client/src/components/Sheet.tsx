@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -30,7 +31,7 @@ type SheetProps = {
   isFullHeight?: boolean;
 };
 
-/** A modal bottom sheet for pickers and short forms. */
+/** A modal bottom sheet for pickers and short forms. It is hidden while another screen covers its own. */
 export const Sheet = ({
   title,
   isOpen,
@@ -42,7 +43,8 @@ export const Sheet = ({
 }: SheetProps): ReactElement | null => {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const { isMounted, progress } = useOverlayTransition(isOpen);
+  const isScreenFocused = useIsFocused();
+  const { isMounted, progress } = useOverlayTransition(isOpen && isScreenFocused);
   const dragOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * windowHeight + dragOffset.get() }],

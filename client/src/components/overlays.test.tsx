@@ -1,10 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { DialogHost } from './DialogHost';
 import { closeDialog, showDialog } from './dialogStore';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { showToast } from './toastStore';
+import { useScopedDialog } from './useScopedDialog';
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const DIALOG_OPTIONS = {
   title: 'Cancel this ride?',
@@ -64,6 +67,17 @@ test('resolves a replaced dialog to false', async () => {
   await pressButton('Cancel ride');
 
   expect(onFirstAnswer).toHaveBeenCalledWith(false);
+});
+
+test('withdraws a scoped dialog that was opened twice', async () => {
+  const { result, unmount } = renderHook(() => useScopedDialog());
+  const firstAnswer = result.current(DIALOG_OPTIONS);
+  const secondAnswer = result.current(DIALOG_OPTIONS);
+  await firstAnswer;
+
+  unmount();
+
+  expect(await secondAnswer).toBe(false);
 });
 
 test('closes a sheet without unsaved text at once', async () => {

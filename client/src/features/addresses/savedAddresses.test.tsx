@@ -1,11 +1,8 @@
 import { ApiError, type SavedAddress } from '@sameway/contracts';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { REQUEST_ROUTES, SAVED_GYM, toPage } from '@sameway/dev-app/src/testing/requestFixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-};
 
 const renderWithSavedAddresses = (path = '/settings/saved-addresses') => {
   let savedAddresses: SavedAddress[] = [SAVED_GYM];
@@ -55,6 +52,17 @@ test('lists an address that was picked on the map', async () => {
   expect(await screen.findByText('18 Linden Avenue')).toBeOnTheScreen();
 });
 
+test('hides the sheet while another screen covers its own', async () => {
+  await renderWithSavedAddresses();
+  await pressButton(/Gym/);
+
+  await pressButton(/Change/);
+
+  await waitFor(() =>
+    expect(screen.queryAllByText('Edit address', { includeHiddenElements: true }).length).toBe(0),
+  );
+});
+
 test('keeps a typed name while the address is changed', async () => {
   await renderWithSavedAddresses();
   await pressButton(/Gym/);
@@ -75,6 +83,19 @@ test('keeps the typed name when saving fails', async () => {
 
   await screen.findByText(/went wrong on our side/);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pool');
+});
+
+test('lists an address whose save failed after the server stored it', async () => {
+  const { server } = await renderWithSavedAddresses();
+  await pressButton(/Add Home/);
+  server.routes.addSavedAddress = ({ body }) => {
+    server.routes.listSavedAddresses = () => toPage([{ ...body, id: 'home' }]);
+    throw new ApiError('internal_error', 'internal_error');
+  };
+
+  await chooseCentralStation();
+
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeOnTheScreen();
 });
 
 test('removes an address after confirmation', async () => {

@@ -36,10 +36,8 @@ export const SavedAddressSheet = ({ draft }: { draft: SavedAddressDraft }): Reac
   });
 
   const changeAddress = async (): Promise<void> => {
-    closeSheet();
     const newAddress = await pickAddress({ title: 'Change address' });
     if (newAddress) setValue('address', newAddress, { shouldDirty: true });
-    setIsOpen(true);
   };
 
   const removeAddress = async (savedId: string): Promise<void> => {

@@ -8,12 +8,12 @@ import { ErrorState } from '../../../components/ErrorState';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { ListRowsSkeleton } from '../../../components/ListRowsSkeleton';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { useSavedAddresses, type SavedAddressDraft } from '../api/savedAddressQueries';
 import { SAVED_ADDRESS_ICONS } from '../components/addressIcons';
-import { AddressSkeleton } from '../components/AddressSkeleton';
 import { SavedAddressSheet } from '../components/SavedAddressSheet';
 import { SHORTCUT_KINDS, SHORTCUT_NAMES } from '../core/addresses';
 import { useSetShortcut } from '../hooks/useSetShortcut';
@@ -95,7 +95,7 @@ export const SavedAddressesScreen = (): ReactElement => {
       {!savedAddresses && error && (
         <ErrorState message={getErrorMessage(error)} isRetrying={isFetching} onRetry={() => void refetch()} />
       )}
-      {!savedAddresses && !error && <AddressSkeleton label="Loading saved addresses" rowCount={3} />}
+      {!savedAddresses && !error && <ListRowsSkeleton label="Loading saved addresses" rowCount={3} />}
       {editor && <SavedAddressSheet key={editor.openCount} draft={editor.draft} />}
     </Screen>
   );
