@@ -1,5 +1,6 @@
 import { CHAT_RETENTION_MS, type Ride } from '@sameway/contracts';
 import { buildPayment, buildRide, DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -13,10 +14,6 @@ const openWithRide = (ride: Ride, path: string) =>
   });
 const openHistory = (ride: Ride) => openWithRide(ride, '/history');
 const openDetail = (ride: Ride) => openWithRide(ride, `/ride/${ride.id}/detail`);
-
-const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
 
 test('appends the next page', async () => {
   const olderRide = { ...COMPLETED_RIDE, id: 'older', dropoff: { lat: 0, lng: 0, label: 'Foundry Park' } };

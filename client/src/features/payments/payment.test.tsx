@@ -1,5 +1,6 @@
 import { ApiError, MAX_CARD_LABEL_COUNT, type PaymentMethod } from '@sameway/contracts';
 import { buildPayment } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -15,10 +16,6 @@ const openPayment = (methods = [CASH, CARD]) =>
       listPayments: () => ({ items: [FEE], nextCursor: null }),
     },
   });
-
-const pressButton = async (name: string) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
 
 test('lists a past charge with its status', async () => {
   await openPayment();

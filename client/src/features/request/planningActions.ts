@@ -1,8 +1,9 @@
+import type { Ride } from '@sameway/contracts';
 import { router } from 'expo-router';
 import type { StopKind } from '../../components/StopMarker';
 import type { Stop } from '../addresses/core/addresses';
 import { pickOnMap } from '../addresses/state/addressPickers';
-import { startTrip, useRideDraft } from './state/rideDraft';
+import { startTrip, updateDraft, useRideDraft } from './state/rideDraft';
 
 const MAP_PICKER_TEXTS = {
   pickup: { title: 'Set your pickup', confirmLabel: 'Confirm pickup' },
@@ -26,4 +27,10 @@ export const planTripTo = (dropoff: Stop): void => {
 export const planTrip = (field: StopKind): void => {
   startTrip(null);
   openRouteSearch(field);
+};
+
+/** Opens Vehicle Options on the route of an earlier ride. */
+export const repeatTrip = ({ pickup, dropoff, class: vehicleClass }: Ride): void => {
+  updateDraft({ pickup, dropoff, vehicleClass });
+  router.navigate('/options');
 };

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { showToast } from '../../../components/toastStore';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { useRuntime } from '../../../runtime/runtimeContext';
-import { getErrorMessage, hasErrorCode, isTransientError } from '../../connectivity/errorMessages';
+import { hasErrorCode, isTransientError } from '../../connectivity/errorMessages';
 
 /** After a transient failure the offer stays open, and the caller shows the error. */
 export const useAcceptOffer = (offerId: string): UseMutationResult<unknown, Error, void> => {
@@ -17,7 +17,7 @@ export const useAcceptOffer = (offerId: string): UseMutationResult<unknown, Erro
       if (isTransientError(error)) return void rides.resynchronize();
       rides.closeOffer(offerId);
       const title = hasErrorCode(error, 'offer_closed') ? 'Just too late' : 'Couldn’t accept';
-      showToast(getErrorMessage(error), { title, tone: 'danger' });
+      showFailureToast(title, error);
     },
   });
 };

@@ -1,8 +1,7 @@
 import { getFirstName, type Ride } from '@sameway/contracts';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { showToast } from '../../../components/toastStore';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { useScopedDialog } from '../../../components/useScopedDialog';
-import { getErrorMessage } from '../../connectivity/errorMessages';
 import { useCancelRide } from '../../liveRide/api/liveRideMutations';
 
 type DriverCancellation = { confirmCancellation: () => void; isCancelling: boolean };
@@ -22,7 +21,7 @@ export const useDriverCancellation = (ride: Ride): DriverCancellation => {
     });
     if (!isConfirmed) return;
     cancelRide(0, {
-      onError: (error) => showToast(getErrorMessage(error), { title: 'Not cancelled', tone: 'danger' }),
+      onError: (error) => showFailureToast('Not cancelled', error),
     });
   };
 

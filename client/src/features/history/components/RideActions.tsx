@@ -34,7 +34,7 @@ export const RideActions = ({ ride }: { ride: Ride }): ReactElement | null => {
             icon={Star}
             title="Rate ride"
             subtitle="Open for 7 days after the ride"
-            onPress={() => router.push(`/ride/${ride.id}/complete`)}
+            onPress={() => router.navigate(`/ride/${ride.id}/complete`)}
           />
         )}
         {hasChat && (
@@ -42,7 +42,7 @@ export const RideActions = ({ ride }: { ride: Ride }): ReactElement | null => {
             icon={MessageCircle}
             title="View chat"
             subtitle="Kept for 24 hours after the ride"
-            onPress={() => router.push(`/ride/${ride.id}/chat`)}
+            onPress={() => router.navigate(`/ride/${ride.id}/chat`)}
           />
         )}
         {payment && (

@@ -40,7 +40,7 @@ const StatusNote = ({ ride }: { ride: RideSummary }): ReactElement | null => {
         accessible={false}
         tabIndex={-1}
         hitSlop={RATE_LINK_HIT_SLOP_POINTS}
-        onPress={() => router.push(`/ride/${ride.id}/complete`)}
+        onPress={() => router.navigate(`/ride/${ride.id}/complete`)}
         className="active:opacity-60"
       >
         <Text variant="caption" weight="bold" tone="accent">
@@ -58,7 +58,7 @@ const StatusNote = ({ ride }: { ride: RideSummary }): ReactElement | null => {
 
 const openRideFromHistory = ({ id, status }: RideSummary): void => {
   if (isRideActive(status)) openRide(id);
-  else router.push(`/ride/${id}/detail`);
+  else router.navigate(`/ride/${id}/detail`);
 };
 
 type RideCardProps = { ride: RideSummary; currentRole: Role | null };

@@ -6,7 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { GivenRating } from '../../rating/components/GivenRating';
-import { useRideAgain } from '../../request/hooks/useRideAgain';
+import { repeatTrip } from '../../request/planningActions';
 import { useActiveRide, useRide } from '../../ride/rideQueries';
 import { useCurrentUser } from '../../session/sessionHooks';
 import { CounterpartSection } from '../components/CounterpartSection';
@@ -19,7 +19,6 @@ const TITLE = 'Ride details';
 
 const RideDetail = ({ ride }: { ride: Ride }): ReactElement => {
   const refreshControl = useRefreshControl(useRide(ride.id).refetch);
-  const rideAgain = useRideAgain();
   const activeRide = useActiveRide();
   const { role } = useCurrentUser();
   const canRideAgain = role === 'rider' && ride.viewerRole === 'rider' && activeRide === null;
@@ -28,7 +27,7 @@ const RideDetail = ({ ride }: { ride: Ride }): ReactElement => {
     <Screen
       title={TITLE}
       refreshControl={refreshControl}
-      footer={canRideAgain && <Button label="Ride again" icon={Repeat} onPress={() => rideAgain(ride)} />}
+      footer={canRideAgain && <Button label="Ride again" icon={Repeat} onPress={() => repeatTrip(ride)} />}
     >
       <RideOverview ride={ride} />
       <RideActions ride={ride} />

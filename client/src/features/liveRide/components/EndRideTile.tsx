@@ -1,9 +1,8 @@
 import { isDriverUnreachable, type Ride } from '@sameway/contracts';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { showToast } from '../../../components/toastStore';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { useScopedDialog } from '../../../components/useScopedDialog';
-import { getErrorMessage } from '../../connectivity/errorMessages';
 import { useEndRide } from '../api/liveRideMutations';
 import { getDriverName } from '../core/rideStage';
 import { useRideRule } from '../hooks/useRideRule';
@@ -27,8 +26,7 @@ export const EndRideTile = ({ ride }: { ride: Ride }): ReactElement => {
     });
     if (!isConfirmed) return;
     endRide(undefined, {
-      onError: (error) =>
-        showToast(getErrorMessage(error), { tone: 'danger', title: 'Couldn’t end the ride' }),
+      onError: (error) => showFailureToast('Couldn’t end the ride', error),
     });
   };
 

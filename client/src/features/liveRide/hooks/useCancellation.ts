@@ -1,10 +1,10 @@
 import { FREE_CANCELLATION_MS, getCancellationFee, type Ride } from '@sameway/contracts';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { showToast } from '../../../components/toastStore';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { useScopedDialog } from '../../../components/useScopedDialog';
 import { formatCount } from '../../../format/count';
 import { formatMoney } from '../../../format/money';
-import { getErrorMessage, hasErrorCode } from '../../connectivity/errorMessages';
+import { hasErrorCode } from '../../connectivity/errorMessages';
 import { useCancelRide } from '../api/liveRideMutations';
 import { getDriverName } from '../core/rideStage';
 import { useRideRule } from './useRideRule';
@@ -47,7 +47,7 @@ export const useCancellation = (ride: Ride): Cancellation => {
       onError: (error) => {
         const higherFee = hasErrorCode(error, 'cancellation_fee_changed') ? error.details.fee : undefined;
         if (higherFee === undefined) {
-          showToast(getErrorMessage(error), { tone: 'danger', title: 'Couldn’t cancel the ride' });
+          showFailureToast('Couldn’t cancel the ride', error);
           return;
         }
         void confirmAndCancel(higherFee, {

@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatMoney } from '../../../format/money';
 import { goHome } from '../../navigation/navigationActions';
-import { useRideAgain } from '../../request/hooks/useRideAgain';
+import { repeatTrip } from '../../request/planningActions';
 import { useAvailability } from '../../ride/rideQueries';
 import { EndingArtwork } from '../components/EndingArtwork';
 import { TripCard } from '../components/TripCard';
@@ -17,7 +17,6 @@ import { describeEnding } from '../core/rideEnding';
 
 const EndingActions = ({ ride }: { ride: Ride }): ReactElement => {
   const isOnline = useAvailability()?.online === true;
-  const rideAgain = useRideAgain();
   const doneButton = <Button label="Done" variant="secondary" onPress={goHome} />;
 
   if (ride.status === 'completed') {
@@ -42,7 +41,7 @@ const EndingActions = ({ ride }: { ride: Ride }): ReactElement => {
   }
   return (
     <>
-      <Button label="Request again" onPress={() => rideAgain(ride)} />
+      <Button label="Request again" onPress={() => repeatTrip(ride)} />
       {doneButton}
     </>
   );

@@ -5,14 +5,10 @@ import { View } from 'react-native';
 import { showDialog } from '../../../components/dialogStore';
 import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/toastStore';
-import { getErrorMessage } from '../../connectivity/errorMessages';
 import { useRemoveCardLabel, useSetDefaultPaymentMethod } from '../api/paymentMethodQueries';
 import { PaymentMethodList } from './PaymentMethodList';
-
-const showFailure = (title: string, error: Error): void =>
-  showToast(getErrorMessage(error), { tone: 'danger', title });
 
 /** Chooses the default method and removes card labels. */
 export const PaymentMethodSection = ({ onAddPress }: { onAddPress: () => void }): ReactElement => {
@@ -20,7 +16,7 @@ export const PaymentMethodSection = ({ onAddPress }: { onAddPress: () => void })
   const removal = useRemoveCardLabel();
 
   const setDefault = ({ id }: PaymentMethod): void =>
-    defaultChange.mutate(id, { onError: (error) => showFailure('Default not changed', error) });
+    defaultChange.mutate(id, { onError: (error) => showFailureToast('Default not changed', error) });
 
   const removeCard = async ({ id, label, isDefault }: PaymentMethod): Promise<void> => {
     const isConfirmed = await showDialog({
@@ -30,7 +26,7 @@ export const PaymentMethodSection = ({ onAddPress }: { onAddPress: () => void })
       isDestructive: true,
       icon: Trash,
     });
-    if (isConfirmed) removal.mutate(id, { onError: (error) => showFailure('Card not removed', error) });
+    if (isConfirmed) removal.mutate(id, { onError: (error) => showFailureToast('Card not removed', error) });
   };
 
   return (

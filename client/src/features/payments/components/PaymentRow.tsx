@@ -24,7 +24,7 @@ export const PaymentRow = ({ payment, timeText, isFirst, isLast }: PaymentRowPro
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/ride/${payment.rideId}/detail`)}
+      onPress={() => router.navigate(`/ride/${payment.rideId}/detail`)}
       className={clsx(
         'flex-row items-center gap-3 border-x border-t border-border bg-surface px-4 py-3 active:bg-fill',
         isFirst && 'rounded-t-card',

@@ -6,13 +6,12 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useIsOffline } from '../../connectivity/connectivityHooks';
 import { getErrorMessage, isTransientError } from '../../connectivity/errorMessages';
-import { useRideAgain } from '../hooks/useRideAgain';
 import { useRideRequest } from '../hooks/useRideRequest';
+import { repeatTrip } from '../planningActions';
 import { updateDraft } from '../state/rideDraft';
 
 export const ExpiredActions = ({ ride }: { ride: Ride }): ReactElement => {
   const isOffline = useIsOffline();
-  const rideAgain = useRideAgain();
   const { submitRequest, isPending, error } = useRideRequest();
   const { pickup, dropoff, paymentMethodId } = ride;
   const pickupNote = ride.pickupNote ?? '';
@@ -25,7 +24,7 @@ export const ExpiredActions = ({ ride }: { ride: Ride }): ReactElement => {
 
   const openOptions = (): void => {
     updateDraft({ paymentMethodId, pickupNote });
-    rideAgain(ride);
+    repeatTrip(ride);
   };
 
   return (

@@ -8,14 +8,12 @@ import { showDialog } from '../../../components/dialogStore';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { showToast } from '../../../components/toastStore';
+import { showFailureToast } from '../../../components/showFailureToast';
 import { formatTime } from '../../../format/time';
-import { getErrorMessage } from '../../connectivity/errorMessages';
 import { useTrustedContacts } from '../../settings/api/trustedContactQueries';
 import { useRevokeAllShareLinks, useRevokeShareLink } from '../api/shareLinkQueries';
 
-const showStopFailure = (error: Error): void =>
-  showToast(getErrorMessage(error), { tone: 'danger', title: 'Couldn’t stop sharing' });
+const showStopFailure = (error: Error): void => showFailureToast('Couldn’t stop sharing', error);
 
 const ActiveLinkRow = ({ link }: { link: ShareLink }): ReactElement => {
   const contact = useTrustedContacts().data?.find(({ id }) => id === link.contactId);

@@ -1,5 +1,5 @@
+import { showFailureToast } from '../../../components/showFailureToast';
 import { showToast } from '../../../components/toastStore';
-import { getErrorMessage } from '../../connectivity/errorMessages';
 import { useCreateShareLink } from '../api/shareLinkQueries';
 
 type DeliveryOptions = {
@@ -25,8 +25,7 @@ export const useLinkDelivery = ({
     startDelivery: () =>
       createLink(contactId, {
         onSuccess: ({ url }) => void deliver(url).catch(() => showToast(failureMessage, { tone: 'danger' })),
-        onError: (error) =>
-          showToast(getErrorMessage(error), { tone: 'danger', title: 'Couldn’t create the link' }),
+        onError: (error) => showFailureToast('Couldn’t create the link', error),
       }),
   };
 };
