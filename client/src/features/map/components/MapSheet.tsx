@@ -69,6 +69,11 @@ export const MapSheet = ({
     if (isMeasured) onHeightChange(height);
   }, [isMeasured, height, onHeightChange]);
 
+  // Not through the `index` prop: once it changes, BottomSheet writes a shared value during every render.
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(index);
+  }, [index]);
+
   // A covered screen can have no height. Both snap points are then at position 0, and the sheet loses its index.
   const restoreIndex = (): void => sheetRef.current?.snapToIndex(index);
   useAnimatedReaction(
@@ -81,7 +86,7 @@ export const MapSheet = ({
   return (
     <BottomSheet
       ref={sheetRef}
-      index={index}
+      index={EXPANDED_INDEX}
       animatedPosition={topPosition}
       snapPoints={[collapsedHeight, expandedHeight]}
       enableDynamicSizing={false}
