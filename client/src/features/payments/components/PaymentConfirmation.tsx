@@ -1,4 +1,5 @@
 import type { Payment } from '@sameway/contracts';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -27,6 +28,7 @@ export const PaymentConfirmation = ({ payment }: { payment: Payment }): ReactEle
       message: `${formatMoney(payment.amount, payment.currency)} will show as disputed for you and the rider. You can still confirm it from History.`,
       confirmLabel: 'Report not paid',
       isDestructive: true,
+      icon: CircleAlert,
     });
     if (isConfirmed) confirmation.mutate(false);
   };

@@ -26,7 +26,7 @@ export const RequestSettingsRow = ({
   const noteTone = hasNote ? 'accent' : 'muted';
 
   return (
-    <View className="flex-row items-center justify-between gap-3 border-t border-border pt-1">
+    <View className="flex-row items-center justify-between gap-3">
       <Pressable
         role="button"
         aria-label={`Pay with: ${paymentLabel}`}

@@ -1,4 +1,5 @@
 import { ApiError } from '@sameway/contracts';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { showToast } from '../../../components/toastStore';
 import { useScopedDialog } from '../../../components/useScopedDialog';
 import { getErrorMessage } from '../../connectivity/errorMessages';
@@ -27,6 +28,7 @@ export const useSearchCancellation = (
       confirmLabel: 'Yes, cancel',
       cancelLabel: 'Keep searching',
       isDestructive: true,
+      icon: CircleX,
     });
     if (!isConfirmed) return;
     // Unlike the callbacks of `mutate`, the promise settles after a status change has unmounted the caller.

@@ -26,7 +26,9 @@ export const SharePreview = ({ ride, isShared }: { ride: Ride; isShared: boolean
       <MapCanvas isInteractive={false}>
         <PreviewLayers ride={ride} />
       </MapCanvas>
-      {isShared && <Pill label="Sharing live" icon={Radio} className="absolute left-3 top-3" />}
+      {isShared && (
+        <Pill label="Sharing live" icon={Radio} className="absolute left-3 top-3 border border-primary" />
+      )}
     </View>
     <View className="gap-1 p-4">
       <Text role="heading" variant="subheading">
