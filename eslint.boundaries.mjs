@@ -49,6 +49,8 @@ const PURE_PACKAGES = [
   'libphonenumber-js',
   'lru-cache',
   'node:crypto',
+  'node:timers/promises',
+  'p-queue',
   'zod',
 ];
 

@@ -38,7 +38,7 @@ const generateFaults = (count: number) => {
     arbitrary: fc.constant(fault as Fault),
     weight,
   }));
-  return fc.sample(fc.oneof(...weightedFaults), { seed: SEED, numRuns: count, unbiased: true });
+  return fc.sample(fc.oneof(...weightedFaults), { seed: SEED, numRuns: count, plugins: [fc.unbiased()] });
 };
 
 /** Discards the next acknowledgement or incoming message that `losses` asks for. */

@@ -8,7 +8,6 @@ import { QueryObserver } from '@tanstack/react-query';
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
-import type { KeyValueStorage } from '../../ports/Storage';
 import { EMPTY_CONVERSATION } from './core/conversation';
 import { buildTimeline } from './core/timeline';
 
@@ -16,7 +15,7 @@ const { rideId, assignmentId } = buildMessage();
 const OTHER_ASSIGNMENT_ID = '00000000-0000-4000-8000-000000000099';
 const SERVER_FAULT_RETRY_DELAY_MS = 2_000;
 
-const launchChat = async (context: TestContext, storage: KeyValueStorage = createMemoryStorage()) => {
+const launchChat = async (context: TestContext, storage = createMemoryStorage()) => {
   const storedMessages: Message[] = [];
   const storeMessage = (overrides: Partial<Message>) => {
     const message = buildMessage({ sequence: storedMessages.length + 1, ...overrides });

@@ -46,7 +46,7 @@ test('keeps newer results when an older search answers late', async () => {
   fireEvent.changeText(screen.getByLabelText('Drop-off'), 'central');
   await screen.findByText('Central Station');
 
-  await act(() => Promise.resolve(slowResponse.resolve('Cedar Road')));
+  await act(async () => slowResponse.resolve('Cedar Road'));
 
   expect(screen.getByText('Central Station')).toBeOnTheScreen();
   expect(screen.queryByText('Cedar Road')).toBeNull();

@@ -10,7 +10,7 @@ const NEW_RIDE_ID = '00000000-0000-4000-8000-000000000201';
 const renderSearch = async (overrides: Partial<Ride> = {}) => {
   const app = await renderApp({ routes: REQUEST_ROUTES, state: { activeRide: buildRide(overrides) } });
   await screen.findByText(/^Expected wait/);
-  const sendRide = (ride: Partial<Ride>) => act(() => Promise.resolve(app.server.sendRide(buildRide(ride))));
+  const sendRide = (ride: Partial<Ride>) => act(async () => app.server.sendRide(buildRide(ride)));
   return { ...app, sendRide };
 };
 

@@ -1,10 +1,10 @@
 import type { Database, Repositories } from '@sameway/server/ports/Database';
 import { createMemoryAccountRepositories } from './accounts/createMemoryAccountRepositories';
 import { createMemoryCityRepository } from './memoryCityRepository';
-import { createMemoryStore, type MemoryStore } from './memoryStore';
+import { createMemoryStore } from './memoryStore';
 import { createMemoryRideRepositories } from './rides/createMemoryRideRepositories';
 
-export const createMemoryDatabase = (store: MemoryStore = createMemoryStore()): Database => {
+export const createMemoryDatabase = (store = createMemoryStore()): Database => {
   const repositories: Repositories = {
     ...createMemoryAccountRepositories(store),
     ...createMemoryRideRepositories(store),
