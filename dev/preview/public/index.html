@@ -45,6 +45,11 @@
           transform: translateZ(0);
         }
       }
+      /* The browser scrolls an `overflow: hidden` box to reveal a focused control, which displaces the sheet. */
+      div[data-testid='map-screen'],
+      div[data-testid='map-screen'] > :has([data-testid='map-sheet']) {
+        overflow: clip;
+      }
     </style>
   </head>
   <body>

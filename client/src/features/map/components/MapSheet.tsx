@@ -7,6 +7,8 @@ import { FLOATING_SHADOW } from '../../../theme/shadows';
 
 const HANDLE_HEIGHT = 22;
 const TITLE_HEIGHT = 58;
+// Differs from TITLE_HEIGHT, or a move that starts before the measurement would end on the collapsed snap point.
+const UNMEASURED_CONTENT_HEIGHT = 160;
 const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
 const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 10 };
@@ -58,7 +60,7 @@ export const MapSheet = ({
 
   const index = isCollapsed ? COLLAPSED_INDEX : EXPANDED_INDEX;
   const expandedHeight = Math.ceil(
-    Math.min(maxHeight, HANDLE_HEIGHT + (contentHeight ?? TITLE_HEIGHT) + footerHeight),
+    Math.min(maxHeight, HANDLE_HEIGHT + (contentHeight ?? UNMEASURED_CONTENT_HEIGHT) + footerHeight),
   );
   const collapsedHeight = Math.min(HANDLE_HEIGHT + TITLE_HEIGHT + bottomInset, expandedHeight - 1);
   const height = isCollapsed ? collapsedHeight : expandedHeight;
