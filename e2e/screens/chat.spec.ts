@@ -55,6 +55,9 @@ test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn,
   });
   await sendMessages(driver.socket, ride, ['2 minutes']);
   await pressButton(page, 'Thanks!');
+  await page
+    .getByRole('button', { name: "I'm here" })
+    .evaluate((chip) => chip.scrollIntoView({ block: 'nearest', inline: 'end' }));
   await captureWithText(page, /· Sent$/, 'conversation', WITH_SMALL_PHONE);
 
   await getComposer(page).fill(LONG_TEXT.repeat(7));

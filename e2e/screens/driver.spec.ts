@@ -12,6 +12,7 @@ import {
   getWrongPin,
   pressButton,
 } from '../fixtures/driverPage';
+import { moveOntoRoad } from '../fixtures/moveOntoRoad';
 import { expect, test } from '../fixtures/test';
 
 const WITH_SMALL_PHONE = { includesSmallPhone: true };
@@ -70,8 +71,14 @@ test.describe(() => {
 
     await pressButton(page, 'Remove destination');
     await app.setDevice({ position: DEMO_CITY.outsideServiceAreaPosition });
-    await app.resume();
-    await captureWithText(page, 'Service not available in this area', 'home-outside-area');
+    // A resume checks the service area with the latest fix, and the simulated GPS delivers one each second.
+    await expect(async () => {
+      await app.resume();
+      await expect(page.getByText('Service not available in this area').last()).toBeVisible({
+        timeout: 2_000,
+      });
+    }).toPass({ timeout: 30_000 });
+    await captureScreen(page, 'home-outside-area');
 
     await app.setDevice({ hasGpsSignal: false });
     await page.clock.fastForward(60_000);
@@ -88,11 +95,15 @@ test.describe(() => {
 
   test('driver offer', async ({ backend, openApp }) => {
     const driver = await backend.createOnlineDriver({ heading: 200 });
+    await moveOntoRoad(driver);
     const app = await openApp(driver, { prepare: ({ page }) => page.clock.setFixedTime(Date.now()) });
     const { page } = app;
     await captureWithText(page, 'You’re online', 'home-online');
 
     const rider = await backend.createRider();
+    await backend.sql.execute('UPDATE users SET rating_avg = 4.8, rating_count = 36 WHERE id = $1', [
+      rider.id,
+    ]);
     const ride = await backend.requestRide(rider);
     await backend.advanceTime(6_000);
     await app.resume();

@@ -20,7 +20,11 @@ const captureWithText = async (page: Page, text: string | RegExp, name: string, 
 const toArrayBuffer = (bytes: Buffer) => new Uint8Array(bytes).buffer;
 
 test('a ride from acceptance to the drop-off', async ({ backend, createRideIn, openApp }) => {
-  const { rider, driver, ride } = await createRideIn('accepted', { pickupNote: 'Blue door, by the bakery' });
+  const driver = await backend.createDriver();
+  await backend.sql.execute('UPDATE users SET rating_avg = 4.9, rating_count = 212 WHERE id = $1', [
+    driver.id,
+  ]);
+  const { rider, ride } = await createRideIn('accepted', { driver, pickupNote: 'Blue door, by the bakery' });
   const { page, resume, setOffline } = await openApp(rider);
   await driver.driveRoute(0.3);
   await resume();
@@ -45,6 +49,7 @@ test('a ride from acceptance to the drop-off', async ({ backend, createRideIn, o
     text: 'I’m outside, across from the bakery.',
   });
   await captureWithText(page, 'Daniel has arrived', 'arrived-with-message');
+  await pressButton(page, 'Dismiss message');
 
   await driver.startRide();
   await driver.driveRoute(0.4);

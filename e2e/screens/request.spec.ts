@@ -7,6 +7,7 @@ import {
 } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { captureScreen } from '../fixtures/captureScreen';
+import { moveOntoRoad } from '../fixtures/moveOntoRoad';
 import { chooseAddress, openVehicleOptions } from '../fixtures/requestSteps';
 import { expect, test } from '../fixtures/test';
 
@@ -18,6 +19,11 @@ const LONG_ADDRESS = {
   ...landmarks.university,
   label: 'Aldermere University Institute of Marine and Coastal Science',
 };
+const NEARBY_DRIVERS = [
+  { distanceKm: 0.35, heading: 100 },
+  { distanceKm: 0.5, heading: 215, displayName: 'Amira Haddad' },
+  { distanceKm: 0.5, heading: 320, vehicle: { class: 'comfort' } },
+] as const;
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
@@ -51,9 +57,7 @@ test('home, search and options', async ({ backend, createRideIn, openApp }) => {
     body: { kind: 'home', name: 'Home', address: landmarks.alderGreen },
   });
   await rider.call('addSavedAddress', { body: { kind: 'work', name: 'Work', address: landmarks.museum } });
-  await backend.createOnlineDriver({ distanceKm: 0.35, heading: 100 });
-  await backend.createOnlineDriver({ distanceKm: 0.5, heading: 320, displayName: 'Amira Haddad' });
-  await backend.createOnlineDriver({ distanceKm: 0.6, heading: 220, vehicle: { class: 'comfort' } });
+  for (const options of NEARBY_DRIVERS) await moveOntoRoad(await backend.createOnlineDriver(options));
   const { page } = await openApp(rider);
   await captureWithText(page, '3 cars nearby', 'home', WITH_SMALL_PHONE);
 
@@ -176,6 +180,7 @@ test('replacement search and expiry, with long names', async ({ backend, createR
   await captureWithText(page, 'Finding another driver', 'searching-replacement', WITH_SMALL_PHONE);
 
   await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'View ride', exact: true })).toBeInViewport();
   await captureWithText(page, 'You have a ride', 'home-during-ride');
 
   await backend.advanceTime(SEARCH_TIMEOUT_MS);
