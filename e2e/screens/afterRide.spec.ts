@@ -4,10 +4,10 @@ import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import type { Backend } from '../fixtures/backend';
 import { captureScreen } from '../fixtures/captureScreen';
 import { createRideIn } from '../fixtures/createRideIn';
+import { captureWithText, findText, pressFirstButton, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const DAY_MS = 24 * 3_600_000;
-const WITH_SMALL_PHONE = { includesSmallPhone: true };
 const LONG_NAME = 'Maximiliana-Wilhelmina Featherstonehaugh-Cholmondeley Garcia';
 const LONG_CARD_LABEL = 'Company Mastercard for conferences, 8810';
 const LONG_DROPOFF = {
@@ -16,15 +16,7 @@ const LONG_DROPOFF = {
 };
 const RECORDS_URL_PATTERN = /\/(rides|rides\/[\w-]+|me\/(payments|payment-methods|earnings))(\?|$)/;
 
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const findText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first();
-
-const captureWithText = async (page: Page, text: string | RegExp, name: string, options = {}) => {
-  await findText(page, text).scrollIntoViewIfNeeded();
-  await captureScreen(page, name, options);
-};
 
 const captureLoadingState = async (page: Page, label: string, name: string) => {
   await expect(page.getByRole('progressbar', { name: label })).toBeVisible();
@@ -115,23 +107,23 @@ test('rider: rating, history and ride detail', async ({ backend, openApp }) => {
 
   await page.getByRole('textbox', { name: 'Comment' }).fill('Helped with my suitcase and knew a quiet way.');
   await page.route('**/rating', (route) => route.abort('internetdisconnected'), { times: 1 });
-  await pressButton(page, 'Submit rating');
+  await pressFirstButton(page, 'Submit rating');
   await captureWithText(page, 'Rating not sent', 'complete-not-sent');
-  await pressButton(page, 'Submit rating');
+  await pressFirstButton(page, 'Submit rating');
 
   await openTab(page, 'History');
   await expect(page.getByText('Thanks for your rating')).toBeHidden();
   await captureWithText(page, 'No driver found', 'history', WITH_SMALL_PHONE);
-  await pressButton(page, /You gave 4 stars/);
+  await pressFirstButton(page, /You gave 4 stars/);
   await captureWithText(page, 'Ride details', 'detail', WITH_SMALL_PHONE);
   await captureWithText(page, /Helped with my suitcase/, 'detail-end');
-  await pressButton(page, 'Back');
-  await pressButton(page, /Cancelled/);
+  await pressFirstButton(page, 'Back');
+  await pressFirstButton(page, /Cancelled/);
   await captureWithText(page, /You cancelled this ride/, 'detail-cancelled');
-  await pressButton(page, 'Back');
-  await pressButton(page, /No driver found/);
+  await pressFirstButton(page, 'Back');
+  await pressFirstButton(page, /No driver found/);
   await captureWithText(page, /No driver accepted/, 'detail-expired');
-  await pressButton(page, 'Back');
+  await pressFirstButton(page, 'Back');
   await findText(page, 'Rate ride').click();
   await page.getByRole('radio', { name: '2 stars' }).click();
   await captureWithText(page, 'Payment not received', 'complete-disputed', WITH_SMALL_PHONE);
@@ -142,12 +134,12 @@ test('rider: payment', async ({ backend, openApp }) => {
   await rider.call('skipRating', { params: { id: ride.id } });
   const { page, setOffline } = await openApp(rider, { path: '/payment' });
   await captureWithText(page, 'Cancellation fee', 'payment', WITH_SMALL_PHONE);
-  await pressButton(page, `Remove ${LONG_CARD_LABEL}`);
+  await pressFirstButton(page, `Remove ${LONG_CARD_LABEL}`);
   await captureWithText(page, /Past rides keep this label/, 'payment-remove');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel' }).click();
-  await pressButton(page, 'Add a card');
+  await pressFirstButton(page, 'Add a card');
   await page.getByRole('textbox', { name: 'Card label' }).fill('4242 4242 4242 4242');
-  await pressButton(page, 'Save card');
+  await pressFirstButton(page, 'Save card');
   await captureWithText(page, /Don’t enter the full card number/, 'payment-card-number', WITH_SMALL_PHONE);
   await page.getByRole('textbox', { name: 'Card label' }).clear();
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
@@ -169,27 +161,27 @@ test('driver: payment confirmation, history and earnings', async ({ backend, ope
       app.page.route('**/me/earnings?weekOffset=0', (route) => route.fulfill({ json: buildBusyWeek() })),
   });
   await captureWithText(page, 'Did Maya pay you?', 'driver-confirm', WITH_SMALL_PHONE);
-  await pressButton(page, 'Not received');
+  await pressFirstButton(page, 'Not received');
   await captureWithText(page, 'Report as not paid?', 'driver-dispute');
-  await pressButton(page, 'Report not paid');
+  await pressFirstButton(page, 'Report not paid');
   await page.getByRole('radio', { name: '2 stars' }).click();
   await captureWithText(page, 'Kept me waiting', 'driver-rating');
-  await pressButton(page, 'Skip');
+  await pressFirstButton(page, 'Skip');
 
   await openTab(page, 'History');
   await captureWithText(page, 'By you', 'driver-history');
-  await pressButton(page, /Completed/);
+  await pressFirstButton(page, /Completed/);
   await captureWithText(page, 'Your rider', 'driver-detail');
-  await pressButton(page, 'Back');
+  await pressFirstButton(page, 'Back');
 
   await openTab(page, 'Earnings');
   await captureWithText(page, 'This week', 'earnings', WITH_SMALL_PHONE);
   await page.getByRole('radio', { name: /^Tuesday/ }).click();
   await captureWithText(page, /^Tuesday 2 March ·/, 'earnings-day');
-  await pressButton(page, 'Previous week');
+  await pressFirstButton(page, 'Previous week');
   await captureWithText(page, 'Last week', 'earnings-empty');
   await page.route('**/me/earnings?weekOffset=2', () => undefined);
-  await pressButton(page, 'Previous week');
+  await pressFirstButton(page, 'Previous week');
   await captureLoadingState(page, 'Loading your earnings', 'earnings-loading');
   await captureWithText(page, 'That didn’t load', 'earnings-error');
 });

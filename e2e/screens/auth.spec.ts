@@ -1,36 +1,25 @@
-import type { Page } from '@playwright/test';
 import { HTTP_STATUS_BY_ERROR_CODE } from '@sameway/contracts';
-import { captureScreen } from '../fixtures/captureScreen';
+import { captureWithText, fillField, pressFirstButton, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const PHONE = '+46701740650';
 const NEW_PHONE = '+46701740651';
 const CODE_PATH = `/code?phone=${encodeURIComponent(PHONE)}`;
-const REQUEST_TIMEOUT_MS = 10_000;
-const WITH_SMALL_PHONE = { includesSmallPhone: true };
-
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
-const fillField = (page: Page, name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
-
-const captureWithText = async (page: Page, text: string | RegExp, name: string, options = {}) => {
-  await expect(page.getByText(text)).toBeVisible({ timeout: 2 * REQUEST_TIMEOUT_MS });
-  await captureScreen(page, name, options);
-};
 
 test('welcome and phone entry', async ({ consoleProblems, openApp }) => {
   consoleProblems.allow(/status of 503/);
   const { page, setOffline } = await openApp(null, { device: { regionCode: 'SE' } });
   await captureWithText(page, 'Sign in with phone', 'welcome', WITH_SMALL_PHONE);
 
-  await pressButton(page, 'Sign in with phone');
+  await pressFirstButton(page, 'Sign in with phone');
   await captureWithText(page, 'What’s your number?', 'phone', WITH_SMALL_PHONE);
 
-  await pressButton(page, /^Country/);
+  await pressFirstButton(page, /^Country/);
   await captureWithText(page, 'Afghanistan', 'country-picker');
   await page.getByRole('radio', { name: 'Sweden' }).click();
 
   await fillField(page, 'Phone number', '070');
-  await pressButton(page, 'Send code');
+  await pressFirstButton(page, 'Send code');
   await captureWithText(page, 'Enter a valid phone number', 'phone-invalid');
 
   await page.route('**/auth/request-code', (route) =>
@@ -40,7 +29,7 @@ test('welcome and phone entry', async ({ consoleProblems, openApp }) => {
     }),
   );
   await fillField(page, 'Phone number', '0701740650');
-  await pressButton(page, 'Send code');
+  await pressFirstButton(page, 'Send code');
   await captureWithText(page, /couldn’t send your code/, 'phone-code-not-sent');
 
   await setOffline(true);
@@ -64,7 +53,7 @@ test('code entry', async ({ backend, openApp }) => {
 
   const verifyCode = () => backend.anonymous.call('verifyCode', { body: { phone: PHONE, code: wrongCode } });
   await Promise.allSettled([verifyCode(), verifyCode(), verifyCode()]);
-  await pressButton(page, 'Retry');
+  await pressFirstButton(page, 'Retry');
   await captureWithText(page, 'Too many wrong codes', 'code-locked', WITH_SMALL_PHONE);
 });
 
@@ -74,20 +63,20 @@ test('onboarding with a change of number', async ({ backend, openApp }) => {
   await fillField(page, 'Six-digit code', backend.smtpSink.getLatestMessage(PHONE)!.code);
   await captureWithText(page, 'Verified number', 'onboarding', WITH_SMALL_PHONE);
 
-  await pressButton(page, 'Continue');
+  await pressFirstButton(page, 'Continue');
   await captureWithText(page, 'Enter your name', 'onboarding-invalid');
 
   await fillField(page, 'Your name', 'Maya Lindgren');
-  await pressButton(page, 'Change');
+  await pressFirstButton(page, 'Change');
   await fillField(page, 'Phone number', NEW_PHONE);
   await captureWithText(page, 'Change your number', 'change-phone');
 
-  await pressButton(page, 'Send code');
+  await pressFirstButton(page, 'Send code');
   await expect(page.getByText('Enter your code')).toBeVisible();
   await fillField(page, 'Six-digit code', backend.smtpSink.getLatestMessage(NEW_PHONE)!.code);
   await captureWithText(page, 'Your number has been changed', 'onboarding-phone-changed');
 
-  await pressButton(page, 'Continue');
+  await pressFirstButton(page, 'Continue');
   await captureWithText(page, 'Allow location', 'location-rider', WITH_SMALL_PHONE);
 });
 

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { CHAT_RETENTION_MS } from '@sameway/contracts';
 import { UNLIMITED_RATE_LIMITS } from '@sameway/dev-backend/standIns/unlimitedRateLimits';
 import { captureScreen } from '../fixtures/captureScreen';
@@ -10,19 +9,12 @@ import {
   sendMessages,
   typeAndSend,
 } from '../fixtures/chat';
+import { captureWithText, pressFirstButton, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
-const WITH_SMALL_PHONE = { includesSmallPhone: true };
 const MESSAGES_URL = '**/rides/*/messages*';
 const LONG_NAME = 'Maximiliana-Wilhelmina-Featherstonehaugh-Cholmondeley Okafor';
 const LONG_TEXT = 'I am waiting on the far side of the square, next to the flower stall. ';
-
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
-
-const captureWithText = async (page: Page, text: string | RegExp, name: string, options = {}) => {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, options);
-};
 
 test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn, openApp }) => {
   const { ride, rider, driver } = await createRideIn('accepted');
@@ -42,7 +34,7 @@ test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn,
   await captureWithText(page, 'Messages didn’t load', 'error');
 
   await page.unroute(MESSAGES_URL);
-  await pressButton(page, 'Retry');
+  await pressFirstButton(page, 'Retry');
   await captureWithText(page, 'No messages yet', 'empty', WITH_SMALL_PHONE);
 
   await sendMessages(driver.socket, ride, ['Hi Maya, I’m on Harbour Road now.']);
@@ -54,7 +46,7 @@ test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn,
     sequence: 2,
   });
   await sendMessages(driver.socket, ride, ['2 minutes']);
-  await pressButton(page, 'Thanks!');
+  await pressFirstButton(page, 'Thanks!');
   await page
     .getByRole('button', { name: "I'm here" })
     .evaluate((chip) => chip.scrollIntoView({ block: 'nearest', inline: 'end' }));
@@ -67,7 +59,7 @@ test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn,
   await getComposer(page).fill('');
 
   await setOffline(true);
-  await pressButton(page, "I'm here");
+  await pressFirstButton(page, "I'm here");
   await captureWithText(page, 'Sending', 'offline');
 
   await rider.call('cancelRide', { params: { id: ride.id }, body: {} });
@@ -89,7 +81,7 @@ test('unread messages and a change of driver', async ({ createRideIn, openApp })
   const { page } = await openApp(rider);
   await captureWithText(page, /^12\. /, 'rider-preview');
 
-  await pressButton(page, /^Message from Daniel/);
+  await pressFirstButton(page, /^Message from Daniel/);
   await expect(getBubble(page, /^12\. /)).toBeInViewport();
   await scrollToOldestMessage(page);
   await expect(page.getByRole('button', { name: 'Latest' })).toBeVisible();
@@ -116,7 +108,7 @@ test.describe('with a low message limit', () => {
     const { page } = await openApp(driver);
     await captureWithText(page, /flower stall/, 'driver-preview', WITH_SMALL_PHONE);
 
-    await pressButton(page, /^Message from /);
+    await pressFirstButton(page, /^Message from /);
     await captureWithText(page, '<b>Gate 2</b> & **not** [3](x) 🚕👍🏽', 'unusual-text', WITH_SMALL_PHONE);
 
     for (const text of ['OK', 'On my way', 'Nearly there', 'One moment', 'Turning in now']) {

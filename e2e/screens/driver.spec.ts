@@ -13,9 +13,9 @@ import {
   pressButton,
 } from '../fixtures/driverPage';
 import { moveOntoRoad } from '../fixtures/moveOntoRoad';
+import { captureWithText, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
-const WITH_SMALL_PHONE = { includesSmallPhone: true };
 const { home, centralStation } = DEMO_CITY.landmarks;
 const LONG_NAME = 'Maximiliana-Wilhelmina Featherstonehaugh-Cholmondeley Smythe';
 const LONG_TRIP = {
@@ -23,11 +23,6 @@ const LONG_TRIP = {
   dropoff: { ...centralStation, label: 'Aldermere International Exhibition and Conference Centre East' },
   pickupNote:
     'I’m behind the building, past the blue gate next to the bakery. I have two suitcases and a folded pram, so please open the boot. Thanks!',
-};
-
-const captureWithText = async (page: Page, text: string | RegExp, name: string, options = {}) => {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name, options);
 };
 
 const dismissDialog = async (page: Page, buttonName: string) => {

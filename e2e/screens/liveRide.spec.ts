@@ -1,21 +1,16 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 import { DRIVER_UNREACHABLE_MS, FREE_CANCELLATION_MS, POSITION_MAX_AGE_MS } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { randomUUID } from 'node:crypto';
 import { captureScreen } from '../fixtures/captureScreen';
 import { createPortraitPhoto, createVehiclePhoto } from '../fixtures/photos';
 import { pressButton } from '../fixtures/driverPage';
+import { captureWithText, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
-const WITH_SMALL_PHONE = { includesSmallPhone: true };
 const LONG_NAME = 'Maximiliana-Theodora Featherstonehaugh-Cholmondeley van Dijk';
 const LONG_ADDRESS = '1184 Boulevard of the Heroes of the Second Canal Restoration';
 const CONTACT_NAMES = ['Ingrid Lindgren', 'Sam Reyes', LONG_NAME, 'Noor'];
-
-const captureWithText = async (page: Page, text: string | RegExp, name: string, options = {}) => {
-  await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
-  await captureScreen(page, name, options);
-};
 
 const toArrayBuffer = (bytes: Buffer) => new Uint8Array(bytes).buffer;
 

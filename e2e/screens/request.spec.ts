@@ -6,12 +6,11 @@ import {
   type ErrorCode,
 } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
-import { captureScreen } from '../fixtures/captureScreen';
 import { moveOntoRoad } from '../fixtures/moveOntoRoad';
 import { chooseAddress, openVehicleOptions } from '../fixtures/requestSteps';
+import { captureWithText, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
-const WITH_SMALL_PHONE = { includesSmallPhone: true };
 const GPS_TIMEOUT_MS = 60_000;
 const { landmarks } = DEMO_CITY;
 const LONG_NAME = 'Maximiliane-Alexandrina Featherstonehaugh-Cholmondeley Jones';
@@ -27,11 +26,6 @@ const NEARBY_DRIVERS = [
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
-
-const captureWithText = async (page: Page, text: string | RegExp, name: string, options = {}) => {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, name, options);
-};
 
 const tapMap = async (page: Page) => {
   await expect(page.getByRole('heading', { name: /^Good / })).toBeVisible();

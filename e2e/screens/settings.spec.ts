@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
 import { captureScreen } from '../fixtures/captureScreen';
 import { choosePhoto, createPortraitPhoto, createVehiclePhoto } from '../fixtures/photos';
+import { captureWithText, fillField, pressFirstButton, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const LONG_NAME = 'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley III.';
-const WITH_SMALL_PHONE = { includesSmallPhone: true };
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const pressButton = (page: Page, name: string | RegExp) => getButton(page, name).click();
-const fillField = (page: Page, name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
 
 const closeDialog = async (page: Page, buttonName: string) => {
   await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
@@ -16,10 +14,6 @@ const closeDialog = async (page: Page, buttonName: string) => {
 };
 
 /** Scrolls `text` into view first. */
-const captureWithText = async (page: Page, text: string | RegExp, name: string, options = {}) => {
-  await page.getByText(text).filter({ visible: true }).scrollIntoViewIfNeeded();
-  await captureScreen(page, name, options);
-};
 
 test.use({
   serverOptions: {
@@ -36,29 +30,29 @@ test('a rider’s settings and profile', async ({ backend, openApp }) => {
   await captureWithText(page, 'Drivers see you as Maya', 'rider', WITH_SMALL_PHONE);
   await captureWithText(page, 'Sign out', 'rider-end');
 
-  await pressButton(page, 'Switch to driving');
+  await pressFirstButton(page, 'Switch to driving');
   await captureWithText(page, 'Switch to driving?', 'role-switch');
   await closeDialog(page, 'Cancel');
 
-  await pressButton(page, 'About Sameway');
+  await pressFirstButton(page, 'About Sameway');
   await captureWithText(page, 'Privacy policy', 'about');
-  await pressButton(page, /^Back$/);
+  await pressFirstButton(page, /^Back$/);
 
-  await pressButton(page, 'Delete account');
+  await pressFirstButton(page, 'Delete account');
   await captureWithText(page, 'This can’t be undone', 'delete-account', WITH_SMALL_PHONE);
-  await pressButton(page, 'Delete my account');
+  await pressFirstButton(page, 'Delete my account');
   await captureWithText(page, 'Delete your account?', 'delete-account-confirmation');
   await closeDialog(page, 'Keep my account');
-  await pressButton(page, /^Back$/);
+  await pressFirstButton(page, /^Back$/);
 
-  await pressButton(page, /^Profile/);
+  await pressFirstButton(page, /^Profile/);
   await captureWithText(page, 'Add a photo', 'profile');
   await choosePhoto(getButton(page, 'Add a photo'), await createPortraitPhoto());
   await choosePhoto(getButton(page, 'Change photo'), Buffer.from('not an image'));
   await fillField(page, 'Your name', LONG_NAME);
   await captureWithText(page, /couldn’t read that photo/, 'profile-photo-refused', WITH_SMALL_PHONE);
 
-  await pressButton(page, 'Save name');
+  await pressFirstButton(page, 'Save name');
   await captureWithText(page, LONG_NAME, 'rider-long-name', WITH_SMALL_PHONE);
 });
 
@@ -75,7 +69,7 @@ test('loading, failure and trusted contacts', async ({ backend, openApp }) => {
   });
   await captureWithText(page, 'Notifications are off', 'loading');
 
-  await pressButton(page, 'Trusted contacts');
+  await pressFirstButton(page, 'Trusted contacts');
   await expect(page.getByRole('progressbar', { name: 'Loading contacts' })).toBeVisible();
   await captureScreen(page, 'contacts-loading');
 
@@ -83,27 +77,27 @@ test('loading, failure and trusted contacts', async ({ backend, openApp }) => {
   await page.unrouteAll();
   await Promise.allSettled(pendingAborts.map((abort) => abort()));
   await captureWithText(page, 'That didn’t load', 'contacts-error');
-  await pressButton(page, /^Back$/);
+  await pressFirstButton(page, /^Back$/);
   await captureWithText(page, 'Your settings didn’t load', 'error');
 
   await setOffline(false);
-  await pressButton(page, 'Trusted contacts');
+  await pressFirstButton(page, 'Trusted contacts');
   await captureWithText(page, 'Never ride alone', 'contacts-empty');
 
-  await pressButton(page, 'Add a contact');
+  await pressFirstButton(page, 'Add a contact');
   await fillField(page, 'Name', LONG_NAME);
-  await pressButton(page, 'Save contact');
+  await pressFirstButton(page, 'Save contact');
   await captureWithText(page, 'Enter a valid phone number', 'contact-invalid', WITH_SMALL_PHONE);
 
   for (const [index, name] of ['Mum', 'Elin Berg', 'Jonas', 'Priya Nair'].entries()) {
     await rider.call('addTrustedContact', { body: { name, phone: `+4670174061${index}` } });
   }
   await fillField(page, 'Phone number', '0701740605');
-  await pressButton(page, 'Save contact');
+  await pressFirstButton(page, 'Save contact');
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureWithText(page, '5 of 5 contacts', 'contacts-full', WITH_SMALL_PHONE);
 
-  await pressButton(page, /^Elin Berg/);
+  await pressFirstButton(page, /^Elin Berg/);
   await captureWithText(page, 'Edit contact', 'contact-edit');
 });
 
@@ -113,9 +107,9 @@ test('a new driver’s vehicle', async ({ backend, openApp }) => {
   const { page } = await openApp(user, { path: '/settings', device: { pushPermission: 'undetermined' } });
   await captureWithText(page, 'Riders see you as Daniel', 'driver-without-vehicle');
 
-  await pressButton(page, /^Vehicle/);
+  await pressFirstButton(page, /^Vehicle/);
   await captureWithText(page, 'Riders will look for this car', 'vehicle-empty', WITH_SMALL_PHONE);
-  await pressButton(page, 'Save vehicle');
+  await pressFirstButton(page, 'Save vehicle');
   await captureWithText(page, 'Choose the colour', 'vehicle-invalid');
 
   await page.getByRole('radio', { name: 'Blue' }).click();
@@ -128,25 +122,25 @@ test('a new driver’s vehicle', async ({ backend, openApp }) => {
   await choosePhoto(getButton(page, 'Add a photo'), await createVehiclePhoto());
   await captureWithText(page, 'Change photo', 'vehicle-photo');
 
-  await pressButton(page, 'Save vehicle');
+  await pressFirstButton(page, 'Save vehicle');
   await captureWithText(page, 'Comfort · KM 482 TX', 'driver', WITH_SMALL_PHONE);
 });
 
 test('refusals during a ride', async ({ createRideIn, openApp }) => {
   const { driver } = await createRideIn('accepted');
   const { page } = await openApp(driver);
-  await pressButton(page, 'More options');
-  await pressButton(page, 'Leave this screen');
+  await pressFirstButton(page, 'More options');
+  await pressFirstButton(page, 'Leave this screen');
   await page.getByRole('tab', { name: 'Settings' }).click();
 
-  await pressButton(page, 'Switch to riding');
+  await pressFirstButton(page, 'Switch to riding');
   await captureWithText(page, 'You have a ride in progress', 'role-switch-refused');
   await closeDialog(page, 'Close');
 
-  await pressButton(page, /^Vehicle/);
+  await pressFirstButton(page, /^Vehicle/);
   await captureWithText(page, /can’t change your vehicle/, 'vehicle-refused');
-  await pressButton(page, /^Back$/);
+  await pressFirstButton(page, /^Back$/);
 
-  await pressButton(page, 'Delete account');
+  await pressFirstButton(page, 'Delete account');
   await captureWithText(page, /can’t delete your account/, 'delete-account-refused', WITH_SMALL_PHONE);
 });
