@@ -174,9 +174,3 @@ CREATE TABLE payments (
 );
 CREATE INDEX payments_rider ON payments (rider_id, created_at DESC, id DESC);
 CREATE INDEX payments_driver ON payments (driver_id, created_at);
-
--- Down Migration
-
-DROP VIEW driver_presence;
-DROP TABLE payments, ratings, share_links, messages, trace_points, positions, driver_availability, offers,
-  ride_assignments, rides;

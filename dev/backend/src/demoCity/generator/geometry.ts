@@ -108,12 +108,12 @@ export const sampleLine = (line: Path, stepMeters: number): Path =>
 /** A cubic Bézier curve from `start` to `end` whose tangents follow the neighbouring control points. */
 const sampleCurveSpan = (previous: Point, start: Point, end: Point, next: Point): Path => {
   const spanMeters = measureDistance(start, end);
-  const placeHandle = (anchor: Point, from: Point, to: Point): Point => {
+  const createHandle = (anchor: Point, from: Point, to: Point): Point => {
     const scale = spanMeters / 3 / measureDistance(from, to);
     return { x: anchor.x + (to.x - from.x) * scale, y: anchor.y + (to.y - from.y) * scale };
   };
-  const startHandle = placeHandle(start, previous, end);
-  const endHandle = placeHandle(end, next, start);
+  const startHandle = createHandle(start, previous, end);
+  const endHandle = createHandle(end, next, start);
   const stepCount = Math.ceil(spanMeters / CURVE_STEP_METERS);
   return createRange(stepCount).map((step) => {
     let points = [start, startHandle, endHandle, end];

@@ -55,20 +55,20 @@ const createGridLines = (district: District, area: Path[]): PatternLine[] =>
   });
 
 const createRadialLines = (district: District): PatternLine[] => {
-  const placePoint = (radius: number, degrees: number): Point => {
+  const createPolarPoint = (radius: number, degrees: number): Point => {
     const offset = rotatePoint({ x: radius, y: 0 }, degrees);
     return { x: district.x + offset.x, y: district.y + offset.y };
   };
   const rings = createRange(RADIAL_RING_COUNT).map((index) =>
-    closeRing(createRange(72).map((step) => placePoint((index + 1) * district.blockDepth, step * 5))),
+    closeRing(createRange(72).map((step) => createPolarPoint((index + 1) * district.blockDepth, step * 5))),
   );
   // Every fourth spoke starts at the first ring; the others start where the gap has widened.
   const spokes = createRange(40).map((index) => {
     const startRadius = getItem([1, 6, 3, 6], index % 4) * district.blockDepth - 12;
     return sampleLine(
       [
-        placePoint(startRadius, index * 9),
-        placePoint((RADIAL_RING_COUNT + 1) * district.blockDepth, index * 9),
+        createPolarPoint(startRadius, index * 9),
+        createPolarPoint((RADIAL_RING_COUNT + 1) * district.blockDepth, index * 9),
       ],
       PATTERN_STEP_METERS,
     );
