@@ -5,8 +5,8 @@ export type RouteQuery = {
   city: CityRecord;
   origin: Coordinates & { heading?: number | null };
   destination: Coordinates;
-  /** `ride` calls run first. `quote` calls are refused first when the queue is full. */
-  priority: 'quote' | 'ride';
+  /** In rising order. A full queue refuses `quote` first, so that a quote once begun still gets its ETAs. */
+  priority: 'quote' | 'eta' | 'ride';
 };
 
 export type MatchedTrace = { distanceKm: number; points: Coordinates[] };

@@ -21,7 +21,8 @@ import {
 const MAX_CONCURRENT_CALL_COUNT = 2;
 const QUEUE_POLICIES = {
   quote: { priority: 0, maxWaitingCount: 48 },
-  ride: { priority: 1, maxWaitingCount: 512 },
+  eta: { priority: 1, maxWaitingCount: 128 },
+  ride: { priority: 2, maxWaitingCount: 512 },
 };
 // Without a cutoff, Valhalla snaps a point that is far off the map to its edge.
 const MAX_SNAP_DISTANCE_METERS = 500;

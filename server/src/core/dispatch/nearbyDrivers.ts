@@ -44,7 +44,7 @@ export const estimatePickupMin = async (
   { city, drivers, pickup }: { city: CityRecord; drivers: AvailableDriver[]; pickup: Coordinates },
 ): Promise<number | null> => {
   for (const driver of drivers.slice(0, MAX_ETA_ATTEMPT_COUNT)) {
-    const route = await routing.findRoute({ city, origin: driver, destination: pickup, priority: 'quote' });
+    const route = await routing.findRoute({ city, origin: driver, destination: pickup, priority: 'eta' });
     if (route) return Math.max(1, Math.round(route.durationMin));
   }
   return null;
