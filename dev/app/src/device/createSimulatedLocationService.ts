@@ -36,6 +36,9 @@ export const createSimulatedLocationService = (
     if (outputs.isTrackingLocation) void trackingListener?.([fix]);
   };
   startTicker(reportFix);
+  store.subscribe((state, previousState) => {
+    if (state.position !== previousState.position) reportFix();
+  });
 
   return {
     getPermission: async () => store.getState().locationPermission,
