@@ -13,6 +13,7 @@ import { buildTimeline } from './core/timeline';
 
 const { rideId, assignmentId } = buildMessage();
 const OTHER_ASSIGNMENT_ID = '00000000-0000-4000-8000-000000000099';
+const DRAFT = { assignmentId, text: 'By the blue' };
 const SERVER_FAULT_RETRY_DELAY_MS = 2_000;
 
 const launchChat = async (context: TestContext, storage = createMemoryStorage()) => {
@@ -165,6 +166,27 @@ test('discards the queue on sign-out', async (context) => {
   await setImmediate();
 
   assert.deepEqual(server.listRequests('chat:send'), []);
+});
+
+test('restores the draft after a restart', async (context) => {
+  const storage = createMemoryStorage();
+  const firstLaunch = await launchChat(context, storage);
+  firstLaunch.chat.draft.setState(DRAFT);
+
+  const { chat } = await launchChat(context, storage);
+
+  assert.deepEqual(chat.draft.getState(), DRAFT);
+});
+
+test('discards the draft on sign-out', async (context) => {
+  const { runtime, chat } = await launchChat(context);
+  chat.draft.setState(DRAFT);
+
+  await runtime.session.signOut();
+  await runtime.session.signIn({ ...TOKENS, user: RIDER });
+  await setImmediate();
+
+  assert.equal(chat.draft.getState(), null);
 });
 
 test('keeps the messages of another assignment out of the conversation', async (context) => {

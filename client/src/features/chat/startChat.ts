@@ -7,14 +7,14 @@ import { getServerNowMs } from '../connectivity/serverClock';
 import type { Session } from '../session/createSession';
 import { createConversationCache, type ConversationCache } from './api/createConversationCache';
 import { withoutMessage, withoutRejection, type QueuedMessage } from './core/messageQueue';
+import { startDraftPersistence, type Draft } from './state/startDraftPersistence';
 import { startQueueDelivery } from './state/startQueueDelivery';
 
 export type Chat = {
   conversations: ConversationCache;
   /** The signed-in user's unsent messages, oldest first. */
   queue: StoreApi<QueuedMessage[]>;
-  /** The composer's text by `assignmentId`. */
-  drafts: StoreApi<Record<string, string>>;
+  draft: StoreApi<Draft | null>;
   /** Throws when `input` violates `messageInputSchema`. */
   enqueueMessage: (input: MessageInput) => void;
   retryMessage: (clientId: string) => void;
@@ -31,22 +31,26 @@ type Dependencies = {
 };
 
 const getQueueStorageKey = (userId: string): string => `chat.queue.${userId}`;
+const getDraftStorageKey = (userId: string): string => `chat.draft.${userId}`;
 
 /** Call this before the session is restored. */
 export const startChat = ({ api, realtime, queryClient, session, storage }: Dependencies): Chat => {
   const conversations = createConversationCache({ api, realtime, queryClient, session });
   const queue = createStore<QueuedMessage[]>(() => []);
-  const drafts = createStore<Record<string, string>>(() => ({}));
+  const draft = createStore<Draft | null>(() => null);
   let stopDelivery: (() => void) | undefined;
+  let stopDraftPersistence: (() => void) | undefined;
 
   const updateQueue = (update: (messages: QueuedMessage[]) => QueuedMessage[]): void =>
     queue.setState(update, true);
 
   const switchUser = (userId: string | undefined): void => {
     stopDelivery?.();
+    stopDraftPersistence?.();
     queue.setState([], true);
-    drafts.setState({}, true);
+    draft.setState(null);
     if (userId === undefined) return;
+    stopDraftPersistence = startDraftPersistence({ draft, storage, storageKey: getDraftStorageKey(userId) });
     stopDelivery = startQueueDelivery({
       queue,
       realtime,
@@ -61,6 +65,7 @@ export const startChat = ({ api, realtime, queryClient, session, storage }: Depe
       if (user?.id !== previousState.user?.id) switchUser(user?.id);
     }),
     session.onSignOut((userId) => storage.removeItem(getQueueStorageKey(userId))),
+    session.onSignOut((userId) => storage.removeItem(getDraftStorageKey(userId))),
     realtime.on('chat:message', conversations.applyMessage),
     realtime.on('chat:read', conversations.applyReadReceipt),
     realtime.onStatusChange((status) => {
@@ -71,7 +76,7 @@ export const startChat = ({ api, realtime, queryClient, session, storage }: Depe
   return {
     conversations,
     queue,
-    drafts,
+    draft,
     enqueueMessage: (input) => {
       const queuedAt = new Date(getServerNowMs()).toISOString();
       const message = { ...messageInputSchema.parse(input), queuedAt, rejectionCode: null };
@@ -81,6 +86,7 @@ export const startChat = ({ api, realtime, queryClient, session, storage }: Depe
     discardMessage: (clientId) => updateQueue((messages) => withoutMessage(messages, clientId)),
     stop: () => {
       stopDelivery?.();
+      stopDraftPersistence?.();
       for (const unsubscribe of unsubscribers) unsubscribe();
     },
   };

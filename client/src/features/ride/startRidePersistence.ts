@@ -1,6 +1,7 @@
 import { MAX_RIDE_DURATION_MS, rideSchema, type Ride } from '@sameway/contracts';
 import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../../ports/Storage';
+import { readJson, writeJson } from '../../storage/jsonStorage';
 import { getServerNowMs } from '../connectivity/serverClock';
 import type { Session } from '../session/createSession';
 import type { RideState } from './createRideState';
@@ -15,12 +16,8 @@ type Dependencies = {
 
 const getStorageKey = (userId: string): string => `ride.active.${userId}`;
 
-const loadRide = async (storage: KeyValueStorage, key: string): Promise<Ride | null> => {
-  const json = await storage.getItem(key);
-  if (json === null) return null;
-  const ride = rideSchema.parse(JSON.parse(json));
-  return getServerNowMs() - Date.parse(ride.serverTime) < MAX_RIDE_DURATION_MS ? ride : null;
-};
+const isRecentSnapshot = ({ serverTime }: Ride): boolean =>
+  getServerNowMs() - Date.parse(serverTime) < MAX_RIDE_DURATION_MS;
 
 /**
  * Stores the active ride, and restores it when the first request for the user state fails. Restoring it
@@ -42,17 +39,14 @@ export const startRidePersistence = ({
     const ride = rides.getActiveRide();
     if (userId === undefined || rides.getUserState() === undefined || ride === savedRide) return;
     savedRide = ride;
-    const key = getStorageKey(userId);
-    const write = ride ? storage.setItem(key, JSON.stringify(ride)) : storage.removeItem(key);
-    write.catch((error: unknown) => console.warn(`Failed to write ${key}`, error));
+    writeJson(storage, getStorageKey(userId), ride);
   };
 
   const restoreRide = async (): Promise<void> => {
     const userId = getUserId();
     if (userId === undefined || rides.getUserState() !== undefined) return;
-    // With unreadable storage, the ride opens once the server answers.
-    const ride = await loadRide(storage, getStorageKey(userId)).catch(() => null);
-    if (ride && getUserId() === userId) rides.applyStoredRide(ride);
+    const ride = await readJson(storage, getStorageKey(userId), rideSchema);
+    if (ride && isRecentSnapshot(ride) && getUserId() === userId) rides.applyStoredRide(ride);
   };
 
   const unsubscribers = [

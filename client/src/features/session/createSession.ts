@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RealtimeCredentials } from '../../ports/RealtimeClient';
 import type { KeyValueStorage, TokenStorage } from '../../ports/Storage';
 import type { SendRequest } from '../../ports/Transport';
+import { readJson, writeJson } from '../../storage/jsonStorage';
 import { hasErrorCode } from '../connectivity/errorMessages';
 import { createAuthenticator } from './createAuthenticator';
 
@@ -53,18 +54,14 @@ export const createSession = ({
 
   const storeUser = (user: User): void => {
     store.setState({ status: 'signedIn', user });
-    // The cache only speeds up the next launch, which fetches the user when it is missing.
-    storage.setItem(USER_STORAGE_KEY, JSON.stringify(user)).catch(() => undefined);
+    writeJson(storage, USER_STORAGE_KEY, user);
   };
-
-  const loadCachedUser = async (): Promise<User> =>
-    userSchema.parse(JSON.parse((await storage.getItem(USER_STORAGE_KEY)) ?? 'null'));
 
   const restoreUser = async (): Promise<User | null> => {
     const tokens = await tokenStorage.load();
     if (!tokens) return null;
     authenticator.setTokens(tokens);
-    return loadCachedUser().catch(() => api('getUser', {}));
+    return (await readJson(storage, USER_STORAGE_KEY, userSchema)) ?? api('getUser', {});
   };
 
   const restoreSession = async (): Promise<void> => {

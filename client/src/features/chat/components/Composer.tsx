@@ -25,8 +25,10 @@ const MAX_PLACEHOLDER_NAME_LENGTH = 10;
 const MAX_INPUT_HEIGHT_FRACTION = 0.14;
 
 export const Composer = ({ ride }: { ride: ChatRide }): ReactElement => {
-  const { drafts } = useRuntime().chat;
-  const draft = useStore(drafts, (draftsByAssignmentId) => draftsByAssignmentId[ride.assignmentId] ?? '');
+  const { chat } = useRuntime();
+  const draft = useStore(chat.draft, (value) =>
+    value?.assignmentId === ride.assignmentId ? value.text : '',
+  );
   const sendMessage = useSendMessage(ride);
   const isOnline = useConnectionStatus() === 'online';
   const { height: windowHeight } = useWindowDimensions();
@@ -38,7 +40,7 @@ export const Composer = ({ ride }: { ride: ChatRide }): ReactElement => {
   const validation = messageInputSchema.shape.text.safeParse(draft);
   const errorMessage = characterCount === 0 ? undefined : validation.error?.issues[0]?.message;
 
-  const setDraft = (text: string): void => drafts.setState({ [ride.assignmentId]: text });
+  const setDraft = (text: string): void => chat.draft.setState({ assignmentId: ride.assignmentId, text });
 
   const sendDraft = (): void => {
     sendMessage(draft);

@@ -14,15 +14,14 @@ const queuedMessageSchema = messageInputSchema.extend({
 });
 export type QueuedMessage = z.infer<typeof queuedMessageSchema>;
 
-/** Omits refused messages whose conversation has expired. Throws when `json` is not a stored queue. */
-export const parseStoredQueue = (json: string, nowMs: number): QueuedMessage[] =>
-  z
-    .array(queuedMessageSchema)
-    .parse(JSON.parse(json))
-    .filter(
-      ({ rejectionCode, queuedAt }) =>
-        rejectionCode === null || nowMs - Date.parse(queuedAt) < CHAT_RETENTION_MS,
-    );
+export const queueSchema = z.array(queuedMessageSchema);
+
+/** Omits refused messages whose conversation has expired. */
+export const withoutExpiredMessages = (queue: QueuedMessage[], nowMs: number): QueuedMessage[] =>
+  queue.filter(
+    ({ rejectionCode, queuedAt }) =>
+      rejectionCode === null || nowMs - Date.parse(queuedAt) < CHAT_RETENTION_MS,
+  );
 
 export const findNextMessage = (queue: QueuedMessage[]): QueuedMessage | undefined =>
   queue.find((message) => message.rejectionCode === null);

@@ -2,11 +2,13 @@ import { ApiError, type Message } from '@sameway/contracts';
 import type { StoreApi } from 'zustand/vanilla';
 import type { RealtimeClient } from '../../../ports/RealtimeClient';
 import type { KeyValueStorage } from '../../../ports/Storage';
+import { readJson, writeJson } from '../../../storage/jsonStorage';
 import { isServerFault } from '../../connectivity/errorMessages';
 import { getServerNowMs } from '../../connectivity/serverClock';
 import {
   findNextMessage,
-  parseStoredQueue,
+  queueSchema,
+  withoutExpiredMessages,
   withoutMessage,
   withRejection,
   type QueuedMessage,
@@ -70,19 +72,15 @@ export const startQueueDelivery = ({
   const handleQueueChange = (messages: QueuedMessage[]): void => {
     // A write before the restore would replace the stored messages.
     if (status === 'restoring') return;
-    // After a failed write the messages are still sent from memory, and the next change writes them again.
-    storage.setItem(storageKey, JSON.stringify(messages)).catch(() => undefined);
+    writeJson(storage, storageKey, messages);
     sendNextMessage();
   };
 
   const restoreQueue = async (): Promise<void> => {
-    const storedMessages = await storage
-      .getItem(storageKey)
-      .then((json) => parseStoredQueue(json ?? '[]', getServerNowMs()))
-      .catch(() => []);
+    const storedMessages = (await readJson(storage, storageKey, queueSchema)) ?? [];
     if (status === 'stopped') return;
     status = 'idle';
-    setQueue([...storedMessages, ...queue.getState()]);
+    setQueue([...withoutExpiredMessages(storedMessages, getServerNowMs()), ...queue.getState()]);
   };
 
   const unsubscribers = [queue.subscribe(handleQueueChange), realtime.onStatusChange(sendNextMessage)];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../../ports/Storage';
 import type { CoreRuntime } from '../../../runtime/AppRuntime';
+import { readJson, writeJson } from '../../../storage/jsonStorage';
 import { hasErrorCode, isTransientError } from '../../connectivity/errorMessages';
 import { getServerNowMs } from '../../connectivity/serverClock';
 import { sendWithUnsentFixes } from '../../location/state/unsentFixes';
@@ -47,21 +48,6 @@ const getStorageKey = (userId: string): string => `driver.transitions.${userId}`
 const markDelayed = (transitions: QueuedTransition[]): QueuedTransition[] =>
   transitions.map((transition) => ({ ...transition, isDelayed: true }));
 
-const loadState = async (storage: KeyValueStorage, userId: string): Promise<QueueState> => {
-  const json = await storage.getItem(getStorageKey(userId));
-  if (json === null) return EMPTY_STATE;
-  const { rideId, transitions } = storedQueueSchema.parse(JSON.parse(json));
-  return { rideId, transitions: markDelayed(transitions), refusal: null };
-};
-
-const saveState = (storage: KeyValueStorage, userId: string, state: QueueState): Promise<void> =>
-  state.transitions.length === 0
-    ? storage.removeItem(getStorageKey(userId))
-    : storage.setItem(
-        getStorageKey(userId),
-        JSON.stringify({ rideId: state.rideId, transitions: state.transitions }),
-      );
-
 /** Sends the driver's Arrived, Start ride and Complete in order, across outages and restarts. */
 export const createTransitionQueue = (
   { api, connectivity, rides, session }: CoreRuntime,
@@ -78,9 +64,8 @@ export const createTransitionQueue = (
     const userId = getUserId();
     if (userId === undefined) return;
     store.setState(changes);
-    saveState(storage, userId, store.getState()).catch((error: unknown) =>
-      console.warn(`Failed to write ${getStorageKey(userId)}`, error),
-    );
+    const { rideId, transitions } = store.getState();
+    writeJson(storage, getStorageKey(userId), transitions.length === 0 ? null : { rideId, transitions });
   };
 
   const handleFailure = (error: unknown): void => {
@@ -137,10 +122,9 @@ export const createTransitionQueue = (
     await session.whenRestored;
     const userId = getUserId();
     if (userId === undefined) return;
-    // With unreadable storage the ride shows the server's status, and the driver taps again.
-    const storedState = await loadState(storage, userId).catch(() => EMPTY_STATE);
-    if (getUserId() !== userId || store.getState().rideId !== null) return;
-    store.setState(storedState);
+    const storedQueue = await readJson(storage, getStorageKey(userId), storedQueueSchema);
+    if (!storedQueue || getUserId() !== userId || store.getState().rideId !== null) return;
+    store.setState({ rideId: storedQueue.rideId, transitions: markDelayed(storedQueue.transitions) });
     await flushQueue();
   };
 

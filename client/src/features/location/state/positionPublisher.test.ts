@@ -1,7 +1,7 @@
+import { createMemoryStorage } from '@sameway/dev-app/src/testing/memoryStorage';
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, mock, test } from 'node:test';
 import { MAX_FIXES_PER_UPLOAD, type PositionFix } from '@sameway/contracts';
-import type { KeyValueStorage } from '../../../ports/Storage';
 import { createPositionPublisher } from './positionPublisher';
 import { IDLE_PLAN, type ReportingPlan } from '../core/reportingPlan';
 import { persistUnsentFixes, sendWithUnsentFixes, setTracedRideId } from './unsentFixes';
@@ -37,12 +37,6 @@ const createFixture = (plan: ReportingPlan | null) => {
   };
   return { network, uploads, publisher, publishFixes };
 };
-
-const createStorage = (entries = new Map<string, string>()): KeyValueStorage => ({
-  getItem: (key) => Promise.resolve(entries.get(key) ?? null),
-  setItem: (key, value) => Promise.resolve(void entries.set(key, value)),
-  removeItem: (key) => Promise.resolve(void entries.delete(key)),
-});
 
 beforeEach(() => {
   mock.timers.enable({ apis: ['Date'], now: 1_800_000_000_000 });
@@ -165,7 +159,7 @@ test('discards the fixes of a ride that has ended', async () => {
 });
 
 test('continues the stored trace after a restart, before the ride state is known', async (context) => {
-  const storage = createStorage();
+  const storage = createMemoryStorage();
   const stopPersisting = await persistUnsentFixes(storage);
   const firstLaunch = createFixture(RIDE_PLAN);
   firstLaunch.network.hasSignal = false;
@@ -182,20 +176,20 @@ test('continues the stored trace after a restart, before the ride state is known
 });
 
 test('removes the stored fixes when reporting stops', async (context) => {
-  const entries = new Map<string, string>();
-  context.after(await persistUnsentFixes(createStorage(entries)));
+  const storage = createMemoryStorage();
+  context.after(await persistUnsentFixes(storage));
   const { network, publisher, publishFixes } = createFixture(RIDE_PLAN);
   network.hasSignal = false;
   await publishFixes(1);
 
   publisher.setPlan(IDLE_PLAN, null);
 
-  assert.equal(entries.size, 0);
+  assert.equal(await storage.getItem('location.unsentFixes'), null);
 });
 
 test('starts with an empty buffer when the stored one is corrupt', async (context) => {
   context.after(
-    await persistUnsentFixes({ ...createStorage(), getItem: () => Promise.resolve('{"fixes":') }),
+    await persistUnsentFixes({ ...createMemoryStorage(), getItem: () => Promise.resolve('{"fixes":') }),
   );
 
   assert.deepEqual(await takeUnsentAges(), []);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceFix } from '../../../ports/LocationService';
 import type { KeyValueStorage } from '../../../ports/Storage';
+import { readJson, writeJson } from '../../../storage/jsonStorage';
 import { isFixAfter, isValidFix, toPositionFix } from '../core/fixes';
 
 const STORAGE_KEY = 'location.unsentFixes';
@@ -55,20 +56,10 @@ export const sendWithUnsentFixes = async <Result>(
   return result;
 };
 
-const loadBuffer = async (storage: KeyValueStorage): Promise<FixBuffer> => {
-  const json = await storage.getItem(STORAGE_KEY);
-  return json === null ? EMPTY_BUFFER : bufferSchema.parse(JSON.parse(json));
-};
-
 /** Restores the buffer from `storage`, then saves every change. Resolves to the unsubscribe function. */
 export const persistUnsentFixes = async (storage: KeyValueStorage): Promise<() => void> => {
-  // Unreadable storage must not stop reporting: the server bridges a gap in the trace by routing.
-  bufferStore.setState(await loadBuffer(storage).catch(() => EMPTY_BUFFER));
-  return bufferStore.subscribe((buffer) => {
-    const write =
-      buffer.rideId === null
-        ? storage.removeItem(STORAGE_KEY)
-        : storage.setItem(STORAGE_KEY, JSON.stringify(buffer));
-    write.catch((error: unknown) => console.warn(`Failed to write ${STORAGE_KEY}`, error));
-  });
+  bufferStore.setState((await readJson(storage, STORAGE_KEY, bufferSchema)) ?? EMPTY_BUFFER);
+  return bufferStore.subscribe((buffer) =>
+    writeJson(storage, STORAGE_KEY, buffer.rideId === null ? null : buffer),
+  );
 };
