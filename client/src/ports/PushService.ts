@@ -10,4 +10,6 @@ export type PushService = {
   onMessage: (listener: (payload: PushPayload) => void) => () => void;
   /** Reports a tap on a notification, including the tap that launched the app. */
   onOpen: (listener: (payload: PushPayload) => void) => () => void;
+  /** Removes the notifications that satisfy `isMatch` from the system's tray. */
+  dismiss: (isMatch: (payload: PushPayload) => boolean) => void;
 };

@@ -45,18 +45,26 @@ const register = async (): Promise<PushPermission> => {
   return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
 };
 
-/** A notification replaces the one with the same identifier, so a ride shows only its latest status. */
-const getRideNotificationId = (kind: 'offer' | 'ride_status', rideId: string): string => `${kind}:${rideId}`;
-
 const showNotification = async (payload: PushPayload): Promise<void> => {
   const { id, kind, rideId, title, body } = payload;
   if ((await getPermission()) !== 'granted') return;
   await createChannels();
   await Notifications.scheduleNotificationAsync({
-    identifier: kind === 'chat' ? id : getRideNotificationId(kind, rideId),
+    // A notification replaces the one with the same identifier, so a ride shows only its latest status.
+    identifier: kind === 'chat' ? id : `${kind}:${rideId}`,
     content: { title, body, data: payload, sound: kind === 'offer' ? OFFER_SOUND_FILE_NAME : true },
     trigger: { channelId: kind },
   });
+};
+
+const dismissNotifications = async (isMatch: (payload: PushPayload) => boolean): Promise<void> => {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    const { data } = request.content;
+    // Android also lists the location service's notification, which has no payload.
+    if (data?.rideId !== undefined && isMatch(data as PushPayload)) {
+      await Notifications.dismissNotificationAsync(request.identifier);
+    }
+  }
 };
 
 const onOpen: PushService['onOpen'] = (listener) => {
@@ -85,12 +93,22 @@ export const createExpoPushService = (realtime: Pick<RealtimeClient, 'on'>): Pus
         shouldSetBadge: false,
       }),
   });
+
+  // Updates run in order, so that a dismissal cannot overtake the notification that it applies to.
+  let lastUpdate = Promise.resolve();
+  const enqueueUpdate = (update: () => Promise<void>): void => {
+    lastUpdate = lastUpdate.then(update).catch(logFailure);
+  };
+
   realtime.on('push:message', (payload) => {
-    if (AppState.currentState !== 'active') showNotification(payload).catch(logFailure);
-  });
-  realtime.on('offer:closed', ({ rideId }) => {
-    Notifications.dismissNotificationAsync(getRideNotificationId('offer', rideId)).catch(logFailure);
+    if (AppState.currentState !== 'active') enqueueUpdate(() => showNotification(payload));
   });
 
-  return { getPermission, register, onMessage: (listener) => realtime.on('push:message', listener), onOpen };
+  return {
+    getPermission,
+    register,
+    onMessage: (listener) => realtime.on('push:message', listener),
+    onOpen,
+    dismiss: (isMatch) => enqueueUpdate(() => dismissNotifications(isMatch)),
+  };
 };

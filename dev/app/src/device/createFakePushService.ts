@@ -27,5 +27,8 @@ export const createFakePushService = (
       pushOpenListeners.add(listener);
       return () => pushOpenListeners.delete(listener);
     },
+    dismiss: (isMatch) => {
+      outputs.notifications = outputs.notifications.filter((payload) => !isMatch(payload));
+    },
   };
 };

@@ -32,7 +32,7 @@ export type DeviceOutputs = {
   copiedTexts: string[];
   exportedFiles: { fileName: string; content: string }[];
   pushes: PushPayload[];
-  /** The pushes that arrived in the background with permission granted. */
+  /** The tray: pushes that arrived in the background with permission granted, until they are dismissed. */
   notifications: PushPayload[];
   haptics: string[];
   offerSoundCount: number;

@@ -1,11 +1,11 @@
 import type { PushPayload } from '@sameway/contracts';
 import { setAppState } from '@sameway/dev-app/src/testing/appState';
-import { buildRide } from '@sameway/dev-app/src/testing/fixtures';
+import { buildOffer, buildRide, DRIVER } from '@sameway/dev-app/src/testing/fixtures';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { PushService } from '../../../ports/PushService';
-import { goHome } from '../../navigation/navigationActions';
+import { goHome, openRideChat } from '../../navigation/navigationActions';
 
 const RIDE = buildRide({ status: 'accepted' });
 const CHAT_PUSH: PushPayload = {
@@ -23,6 +23,7 @@ const launchFromNotification = (payload: PushPayload) => {
     getPermission: async () => 'granted',
     register: async () => 'granted',
     onMessage: () => jest.fn(),
+    dismiss: jest.fn(),
     onOpen: (listener) => {
       listener(payload);
       return jest.fn();
@@ -87,4 +88,58 @@ test('stacks Home, the ride and the chat when a chat notification launches the a
   }
 
   expect(paths).toEqual([`/ride/${RIDE.id}/chat`, `/ride/${RIDE.id}`, '/']);
+});
+
+describe('the tray', () => {
+  const renderWithNotification = async () => {
+    const app = await renderRide();
+    act(goHome);
+    act(() => setAppState('background'));
+    act(() => app.server.sendEvent('push:message', CHAT_PUSH));
+    await act(async () => setAppState('active'));
+    return app;
+  };
+
+  test('keeps a message while the app shows another screen', async () => {
+    const { device } = await renderWithNotification();
+
+    expect(device.outputs.notifications).toEqual([CHAT_PUSH]);
+  });
+
+  test('drops a message once its chat is open', async () => {
+    const { device } = await renderWithNotification();
+
+    await act(async () => openRideChat(RIDE.id));
+
+    expect(device.outputs.notifications).toEqual([]);
+  });
+
+  test('drops a status when the app resumes on its ride', async () => {
+    const { server, device } = await renderRide();
+    act(() => setAppState('background'));
+    act(() => server.sendEvent('push:message', { ...CHAT_PUSH, kind: 'ride_status' }));
+
+    await act(async () => setAppState('active'));
+
+    expect(device.outputs.notifications).toEqual([]);
+  });
+
+  test('drops an offer that ended without an event', async () => {
+    const { server, device, runtime } = await renderApp({ user: DRIVER });
+    act(() => setAppState('background'));
+    act(() => server.sendEvent('offer:new', buildOffer()));
+    act(() => server.sendEvent('push:message', { ...CHAT_PUSH, kind: 'offer' }));
+
+    await act(() => runtime.rides.resynchronize());
+
+    expect(device.outputs.notifications).toEqual([]);
+  });
+
+  test('drops everything on sign-out', async () => {
+    const { device, runtime } = await renderWithNotification();
+
+    await act(() => runtime.session.signOut());
+
+    expect(device.outputs.notifications).toEqual([]);
+  });
 });

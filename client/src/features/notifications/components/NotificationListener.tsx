@@ -1,9 +1,9 @@
 import type { PushPayload } from '@sameway/contracts';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { showToast } from '../../../components/toastStore';
 import { useRuntime } from '../../../runtime/runtimeContext';
+import { useIsForeground } from '../../../runtime/useIsForeground';
 import { goHome, openRide, openRideChat, openRideCompletion } from '../../navigation/navigationActions';
 import type { RideState } from '../../ride/createRideState';
 
@@ -18,13 +18,17 @@ const openPushScreen = ({ kind, rideId }: PushPayload, rides: RideState): void =
 const isShownOnScreen = ({ kind, rideId }: PushPayload, pathname: string): boolean =>
   kind === 'offer' || (pathname.startsWith(`/ride/${rideId}`) && pathname !== `/ride/${rideId}/share`);
 
-/** Opens the screen of a tapped notification, and shows a toast for a push that arrives in the foreground. */
+/**
+ * Opens the screen of a tapped notification, shows a toast for a push that arrives in the foreground, and
+ * dismisses the notifications whose content is on the screen.
+ */
 export const NotificationListener = (): null => {
   const { push, rides } = useRuntime();
   const pathname = usePathname();
+  const isForeground = useIsForeground();
 
   const showPushToast = useEffectEvent((payload: PushPayload): void => {
-    if (AppState.currentState !== 'active' || isShownOnScreen(payload, pathname)) return;
+    if (!isForeground || isShownOnScreen(payload, pathname)) return;
     showToast(payload.body, {
       title: payload.title,
       action: {
@@ -36,6 +40,9 @@ export const NotificationListener = (): null => {
 
   useEffect(() => push.onMessage((payload) => showPushToast(payload)), [push]);
   useEffect(() => push.onOpen((payload) => openPushScreen(payload, rides)), [push, rides]);
+  useEffect(() => {
+    if (isForeground) push.dismiss((payload) => isShownOnScreen(payload, pathname));
+  }, [push, isForeground, pathname]);
 
   return null;
 };
