@@ -201,8 +201,13 @@ body:not([data-signal='live']) .car {
     pointer-events: auto;
   }
 
+  /* Mapbox's brand guidelines allow only its black and its white logo. */
   .map-logo path {
-    fill: var(--foreground);
+    fill: #0e1012;
+
+    @media (prefers-color-scheme: dark) {
+      fill: #ffffff;
+    }
   }
 
   .map-logo svg {

@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import { Marker, type MapMarker } from 'react-native-maps';
 import type { MapMarkerProps } from '../../ports/MapView';
 import { toLatLng } from './mapGeometry';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 const ANCHOR_POINTS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
@@ -21,6 +22,8 @@ export const NativeMarker = ({
 }: MapMarkerProps): ReactElement => {
   const markerRef = useRef<MapMarker>(null);
   const [height, setHeight] = useState(0);
+  // TalkBack reads only a marker's title. A tap shows the title in a callout, so it is set only for TalkBack.
+  const hasTitle = useIsScreenReaderEnabled() && Platform.OS === 'android';
 
   // With tracksViewChanges on, Android would redraw the bitmap on every frame of a moving marker.
   useEffect(() => {
@@ -31,6 +34,7 @@ export const NativeMarker = ({
     <Marker
       ref={markerRef}
       coordinate={toLatLng(position)}
+      title={hasTitle ? accessibilityLabel : undefined}
       anchor={ANCHOR_POINTS[anchor]}
       centerOffset={{ x: 0, y: anchor === 'bottom' ? -height / 2 : 0 }}
       rotation={heading}

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, Text, View, type NativeModules } from 'react-native';
+import { AccessibilityInfo, Platform, Text, View, type NativeModules } from 'react-native';
 import RNMapView, { Marker as RNMarker, UrlTile } from 'react-native-maps';
+import { SvgXml } from 'react-native-svg';
 import type { MapSurfaceProps } from '../../ports/MapView';
 import { createNativeMapView } from './createNativeMapView';
 
@@ -77,6 +78,15 @@ test.each(['Mapbox', '© Mapbox', '© OpenStreetMap', 'Improve this map'])('link
   renderReadyMap();
 
   expect(screen.getByRole('link', { name })).toBeOnTheScreen();
+});
+
+test.each([
+  ['light', '#0e1012'],
+  ['dark', '#ffffff'],
+] as const)('draws the wordmark on the %s style in %s', (colorScheme, color) => {
+  renderReadyMap({ colorScheme });
+
+  expect(screen.UNSAFE_getByType(SvgXml).props.color).toBe(color);
 });
 
 test('sets the padding only once the map is ready', () => {
@@ -158,6 +168,21 @@ test('does not report a tap on a marker as a tap on the map', () => {
   });
 
   expect(onPress.mock.calls).toEqual([[{ lat: 1, lng: 2 }]]);
+});
+
+test('gives a marker no title, which a tap would show in a callout', () => {
+  renderReadyMap({ children: buildCar(0) });
+
+  expect(screen.UNSAFE_getByType(RNMarker).props.title).toBeUndefined();
+});
+
+test('gives a marker its label as the title while TalkBack is on', async () => {
+  jest.mocked(AccessibilityInfo).isScreenReaderEnabled.mockResolvedValueOnce(true);
+
+  renderReadyMap({ children: buildCar(0) });
+  await act(() => Promise.resolve());
+
+  expect(screen.UNSAFE_getByType(RNMarker).props.title).toBe(Platform.OS === 'android' ? 'Car' : undefined);
 });
 
 test('rotates the content of a marker on iOS only, where rotation is ignored', () => {

@@ -26,7 +26,7 @@ export const createNativeMapView = ({ mapboxToken }: { mapboxToken: string }): M
           fallbackRegion={lastRegion}
           onRegionSettle={setLastRegion}
         />
-        <MapboxAttribution bottom={padding.bottom} />
+        <MapboxAttribution bottom={padding.bottom} colorScheme={colorScheme} />
       </SafeAreaProvider>
     );
   };
