@@ -3,6 +3,7 @@ import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
+import { TouchGuard } from './TouchGuard';
 
 type OverlayProps = {
   children: ReactNode;
@@ -21,6 +22,7 @@ export const Overlay = ({ children, progress, onDismiss }: OverlayProps): ReactE
         <Pressable tabIndex={-1} onPress={onDismiss} className="flex-1 bg-scrim" />
       </Animated.View>
       {children}
+      <TouchGuard />
     </GestureHandlerRootView>
   );
 

@@ -1,10 +1,12 @@
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
+import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { DialogHost } from './DialogHost';
 import { closeDialog, showDialog } from './dialogStore';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { showToast } from './toastStore';
+import { TouchGuard } from './TouchGuard';
 import { useScopedDialog } from './useScopedDialog';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
@@ -20,11 +22,6 @@ const openDialog = () => {
   const onAnswer = jest.fn();
   act(() => void showDialog(DIALOG_OPTIONS).then(onAnswer));
   return onAnswer;
-};
-
-const pressButton = async (name: string) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => Promise.resolve());
 };
 
 const renderSheet = ({ hasUnsavedText = false }) => {
@@ -101,6 +98,32 @@ for (const [buttonName, expectedCloseCount] of [
     expect(onClose).toHaveBeenCalledTimes(expectedCloseCount);
   });
 }
+
+test('absorbs touches for 300 ms after a sheet opens', () => {
+  renderSheet({});
+
+  act(() => jest.advanceTimersByTime(299));
+  expect(screen.getByTestId('touch-guard')).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(1));
+  expect(screen.queryByTestId('touch-guard')).toBeNull();
+});
+
+test('absorbs a touch on the screen below a dialog that has just closed', async () => {
+  render(
+    <>
+      <DialogHost />
+      <TouchGuard />
+    </>,
+  );
+  openDialog();
+  act(() => jest.advanceTimersByTime(1_000));
+
+  await pressButton('Keep ride');
+  act(() => jest.advanceTimersByTime(200));
+
+  expect(screen.getByTestId('touch-guard')).toBeOnTheScreen();
+});
 
 test('gives a replacement toast its full duration', () => {
   render(<ToastHost />);

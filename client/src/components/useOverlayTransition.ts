@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { activateTouchGuard } from './touchGuardStore';
 
 const ENTER_DURATION_MS = 260;
 const EXIT_DURATION_MS = 160;
@@ -19,6 +20,13 @@ export const useOverlayTransition = (isOpen: boolean): OverlayTransition => {
     const duration = isOpen ? ENTER_DURATION_MS : EXIT_DURATION_MS;
     progress.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
   }, [isOpen, progress]);
+
+  // Both opening and closing put other controls under the finger.
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    activateTouchGuard();
+    return activateTouchGuard;
+  }, [isOpen]);
 
   useEffect(() => {
     if (isOpen || !isMounted) return undefined;

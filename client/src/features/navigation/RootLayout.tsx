@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { DialogHost } from '../../components/DialogHost';
 import { ToastHost } from '../../components/ToastHost';
+import { TouchGuard } from '../../components/TouchGuard';
 import { useAppFonts } from '../../theme/useAppFonts';
 import { useNavigationTheme } from '../../theme/useNavigationTheme';
 import { ConnectionBannerFrame } from '../connectivity/ConnectionBannerFrame';
@@ -30,6 +31,7 @@ export const RootLayout = (): ReactElement | null => {
         {stage === 'main' && <SignedInOverlays />}
         <ToastHost />
         <DialogHost />
+        <TouchGuard />
       </ConnectionBannerFrame>
     </ThemeProvider>
   );

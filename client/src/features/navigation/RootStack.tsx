@@ -1,5 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
+import { activateTouchGuard } from '../../components/touchGuardStore';
 import { recordStackState } from './navigationActions';
 import { ACCOUNT_ROUTES, MAIN_ROUTES, MODAL_ROUTES, SIGNED_OUT_ROUTES } from './routeNames';
 import type { AppStage } from './useAppStage';
@@ -22,7 +23,7 @@ const renderScreens = (names: string[], options?: NativeStackNavigationOptions):
 export const RootStack = ({ stage }: { stage: AppStage }): ReactElement => (
   <Stack
     screenOptions={SCREEN_OPTIONS}
-    screenListeners={{ state: (event) => recordStackState(event.data.state) }}
+    screenListeners={{ state: (event) => recordStackState(event.data.state), focus: activateTouchGuard }}
   >
     <Stack.Protected guard={stage === 'main'}>
       {renderScreens(MAIN_ROUTES)}

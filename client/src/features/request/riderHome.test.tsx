@@ -4,6 +4,7 @@ import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { buildGeocodingResult, REQUEST_ROUTES, toPage } from '@sameway/dev-app/src/testing/requestFixtures';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { useTouchGuardStore } from '../../components/touchGuardStore';
 import { useRideDraft } from './state/rideDraft';
 
 const PRECISE_POSITION = { lat: 51.340412, lng: 12.370687 };
@@ -50,6 +51,16 @@ test('keeps newer results when an older search answers late', async () => {
 
   expect(screen.getByText('Central Station')).toBeOnTheScreen();
   expect(screen.queryByText('Cedar Road')).toBeNull();
+});
+
+test('absorbs the second tap of a double tap on "Where to?"', async () => {
+  await renderHome();
+  const button = await screen.findByRole('button', { name: /Where to/ });
+  act(() => useTouchGuardStore.setState({ isActive: false }));
+
+  fireEvent.press(button);
+
+  expect(screen.getByTestId('touch-guard')).toBeOnTheScreen();
 });
 
 test('shows the details of a tapped car', async () => {

@@ -1,6 +1,7 @@
 import type { Availability, DestinationFilter } from '@sameway/contracts';
 import { useState } from 'react';
 import { showToast } from '../../../components/toastStore';
+import { activateTouchGuard } from '../../../components/touchGuardStore';
 import { useServices } from '../../../runtime/runtimeContext';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { usePushPermission } from '../../notifications/hooks/usePushPermission';
@@ -29,6 +30,8 @@ export const useShift = (): Shift => {
   const saveAvailability = (nextAvailability: Availability): void =>
     mutate(nextAvailability, {
       onSuccess: ({ online }) => {
+        // Go online and Go offline have the same position.
+        activateTouchGuard();
         device.playHaptic(online ? 'success' : 'impact');
         setDraftDestination(null);
       },
