@@ -1,6 +1,7 @@
 import { ApiError, CHAT_RETENTION_MS, type Message, type Ride } from '@sameway/contracts';
 import { setAppState } from '@sameway/dev-app/src/testing/appState';
 import { buildMessage, buildRide, DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { goBack, openRideChat } from '../navigation/navigationActions';
@@ -31,7 +32,6 @@ const renderChat = async (messages: Message[] = []) => {
 };
 
 const getComposer = () => screen.getByLabelText('Message Daniel');
-const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 test('counts an emoji as one character', async () => {
   await renderChat();

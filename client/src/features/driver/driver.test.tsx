@@ -1,6 +1,7 @@
 import { ApiError, encodePolyline, type Ride } from '@sameway/contracts';
 import { createDeferred } from '@sameway/dev-app/src/testing/asyncControl';
 import { buildOffer, buildRide, DRIVER } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ConnectionError } from '../../ports/Transport';
@@ -35,11 +36,6 @@ const renderRide = (overrides: Partial<Ride>, options: Parameters<typeof renderA
     state: { ...ONLINE, activeRide: buildRide({ viewerRole: 'driver', ...overrides }) },
   });
 
-const pressButton = async (name: string) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
-
 const reportFix = (lat: number, lng: number, ageMs = 0) =>
   act(async () =>
     locationStore.setState({
@@ -54,7 +50,7 @@ describe('Driver Home', () => {
 
     await pressButton('Go online');
 
-    expect(await screen.findByLabelText('Status: Online')).toBeTruthy();
+    expect(await screen.findByLabelText('Status: Online')).toBeOnTheScreen();
   });
 
   test('leads a driver without a vehicle to the vehicle form', async () => {
@@ -71,13 +67,13 @@ describe('Driver Home', () => {
 
     await reportFix(pickup.lat, pickup.lng, 30_000);
 
-    expect(screen.getByLabelText('Status: No GPS')).toBeTruthy();
+    expect(screen.getByLabelText('Status: No GPS')).toBeOnTheScreen();
   });
 
   test('warns an online driver whose notifications are denied', async () => {
     await renderDriverApp({ state: ONLINE, deviceState: { pushPermission: 'denied' } });
 
-    expect(await screen.findByText('Notifications are off')).toBeTruthy();
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
   });
 });
 
@@ -87,7 +83,7 @@ describe('the offer', () => {
 
     await act(async () => server.sendEvent('offer:new', buildOffer()));
 
-    expect(await screen.findByRole('button', { name: 'Accept' })).toBeTruthy();
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
     expect(runtime.services.device.playOfferSound).toHaveBeenCalledTimes(1);
   });
 
@@ -100,7 +96,7 @@ describe('the offer', () => {
       server.sendEvent('offer:closed', { offerId: offer.id, rideId: offer.rideId, response: 'withdrawn' }),
     );
 
-    expect(await screen.findByText('The request was withdrawn.')).toBeTruthy();
+    expect(await screen.findByText('The request was withdrawn.')).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull());
   });
 
@@ -112,7 +108,7 @@ describe('the offer', () => {
 
     await pressButton('Accept');
 
-    expect(await screen.findByText('This request is no longer available.')).toBeTruthy();
+    expect(await screen.findByText('This request is no longer available.')).toBeOnTheScreen();
   });
 
   test('sends a decline', async () => {
@@ -141,7 +137,7 @@ describe('Driver Ride', () => {
 
     await reportFix(pickup.lat + 0.0045, pickup.lng);
 
-    expect(screen.getByText('500 m')).toBeTruthy();
+    expect(screen.getByText('500 m')).toBeOnTheScreen();
     expect(renderCount).toBeGreaterThan(0);
     expect(countRideRenders()).toBe(renderCount);
     mapScreen.mockRestore();
@@ -152,7 +148,7 @@ describe('Driver Ride', () => {
 
     await pressButton('Arrived');
 
-    expect(screen.getByText('You’re 3.0 km from the pickup')).toBeTruthy();
+    expect(screen.getByText('You’re 3.0 km from the pickup')).toBeOnTheScreen();
     expect(server.listRequests('arriveAtPickup')).toEqual([]);
   });
 
@@ -161,7 +157,7 @@ describe('Driver Ride', () => {
 
     await pressButton('Complete');
 
-    expect(screen.getByText('You’re 3.0 km from the drop-off')).toBeTruthy();
+    expect(screen.getByText('You’re 3.0 km from the drop-off')).toBeOnTheScreen();
     expect(server.listRequests('completeRide')).toEqual([]);
   });
 
@@ -172,7 +168,7 @@ describe('Driver Ride', () => {
 
     fireEvent.press(button);
 
-    expect(screen.getByRole('button', { name: 'Start ride', disabled: true })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Start ride', disabled: true })).toBeOnTheScreen();
   });
 
   test('hands the drop-off to the navigation app', async () => {
@@ -205,7 +201,7 @@ describe('Driver Ride', () => {
     await pressButton('Cancel ride');
     await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Cancel ride' }).at(-1)!));
 
-    expect(await screen.findByText('Ride cancelled')).toBeTruthy();
+    expect(await screen.findByText('Ride cancelled')).toBeOnTheScreen();
   });
 
   test('keeps the screen awake', async () => {

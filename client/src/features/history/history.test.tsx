@@ -1,10 +1,15 @@
-import { CHAT_RETENTION_MS, type Ride } from '@sameway/contracts';
+import { CHAT_RETENTION_MS, type Page, type Ride } from '@sameway/contracts';
 import { buildPayment, buildRide, DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
 import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toPage } from '@sameway/dev-app/src/testing/requestFixtures';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { ConnectionError } from '../../ports/Transport';
 
 const COMPLETED_RIDE = buildRide({ status: 'completed' });
+
+const OLDER_RIDE = { ...COMPLETED_RIDE, id: 'older', dropoff: { lat: 0, lng: 0, label: 'Foundry Park' } };
 
 const openWithRide = (ride: Ride, path: string) =>
   renderApp({
@@ -15,20 +20,63 @@ const openWithRide = (ride: Ride, path: string) =>
 const openHistory = (ride: Ride) => openWithRide(ride, '/history');
 const openDetail = (ride: Ride) => openWithRide(ride, `/ride/${ride.id}/detail`);
 
-test('appends the next page', async () => {
-  const olderRide = { ...COMPLETED_RIDE, id: 'older', dropoff: { lat: 0, lng: 0, label: 'Foundry Park' } };
-  await renderApp({
+const openPagedHistory = (getNextPage: () => Page<Ride>) =>
+  renderApp({
     path: '/history',
     routes: {
       listRides: ({ query }) =>
-        query.cursor === 'next'
-          ? { items: [olderRide], nextCursor: null }
-          : { items: [COMPLETED_RIDE], nextCursor: 'next' },
+        query.cursor === 'next' ? getNextPage() : { items: [COMPLETED_RIDE], nextCursor: 'next' },
     },
   });
 
+const failWithTimeout = (): never => {
+  throw new ConnectionError('timeout', 'listRides');
+};
+
+const pullToRefresh = async () => {
+  await screen.findByText('Central Station');
+  await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+};
+
+test('appends the next page', async () => {
+  await openPagedHistory(() => toPage([OLDER_RIDE]));
+
   expect(await screen.findByText('Foundry Park')).toBeOnTheScreen();
   expect(screen.getByText('Central Station')).toBeOnTheScreen();
+});
+
+test('keeps the loaded rides when the next page fails', async () => {
+  await openPagedHistory(failWithTimeout);
+
+  expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
+  expect(screen.getByText('Central Station')).toBeOnTheScreen();
+});
+
+test('Retry loads a next page that failed', async () => {
+  await openPagedHistory(jest.fn(() => toPage([OLDER_RIDE])).mockImplementationOnce(failWithTimeout));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Foundry Park')).toBeOnTheScreen();
+});
+
+test('pull to refresh lists a ride that was added', async () => {
+  const { server } = await openHistory(COMPLETED_RIDE);
+  server.routes.listRides = () => toPage([COMPLETED_RIDE, OLDER_RIDE]);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Foundry Park')).toBeOnTheScreen();
+});
+
+test('a failed pull to refresh stops the spinner and shows the cause', async () => {
+  const { server } = await openHistory(COMPLETED_RIDE);
+  server.routes.listRides = failWithTimeout;
+
+  await pullToRefresh();
+
+  expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
 });
 
 test('Retry loads the rides after a failure', async () => {

@@ -7,8 +7,9 @@ import {
   type Ride,
 } from '@sameway/contracts';
 import { buildMessage, buildPayment, buildRide, DRIVER } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import * as screenAwake from './hooks/useScreenAwake';
@@ -23,10 +24,6 @@ const buildPosition = (ageMs = 0, { lat, lng } = MIDPOINT) => ({
   heading: 0,
   recordedAt: getTimeAgo(ageMs),
 });
-const pressButton = async (name: string) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 
 const renderRide = async (overrides: Partial<Ride>, options: Parameters<typeof renderApp>[0] = {}) => {
   const ride = buildRide({ status: 'accepted', driverPosition: buildPosition(1_000, pickup), ...overrides });

@@ -1,5 +1,6 @@
 import { ApiError, type Ride } from '@sameway/contracts';
 import { buildOffer, buildPayment, buildRide, DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -14,7 +15,7 @@ const openCompletedRide = async (overrides: Partial<Ride> = {}) => {
   return { ...app, ride, waitForHome };
 };
 
-const pressControl = async (role: 'button' | 'radio' | 'checkbox', name: string) => {
+const selectOption = async (role: 'radio' | 'checkbox', name: string) => {
   fireEvent.press(await screen.findByRole(role, { name }));
 };
 
@@ -31,12 +32,12 @@ test('shows the payment as soon as the driver confirms it', async () => {
 
 test('omits a tag that no longer suits the score', async () => {
   const { server, waitForHome } = await openCompletedRide();
-  await pressControl('radio', '5 stars');
-  await pressControl('checkbox', 'Clean car');
-  await pressControl('radio', '2 stars');
-  await pressControl('checkbox', 'Late pickup');
+  await selectOption('radio', '5 stars');
+  await selectOption('checkbox', 'Clean car');
+  await selectOption('radio', '2 stars');
+  await selectOption('checkbox', 'Late pickup');
 
-  await pressControl('button', 'Submit rating');
+  await pressButton('Submit rating');
 
   await waitForHome();
   expect(server.listRequests('rateRide')).toMatchObject([{ body: { stars: 2, tags: ['Late pickup'] } }]);
@@ -44,10 +45,10 @@ test('omits a tag that no longer suits the score', async () => {
 
 test('refuses a comment of 301 characters', async () => {
   await openCompletedRide();
-  await pressControl('radio', '4 stars');
+  await selectOption('radio', '4 stars');
   fireEvent.changeText(screen.getByLabelText('Comment'), 'a'.repeat(301));
 
-  await pressControl('button', 'Submit rating');
+  await pressButton('Submit rating');
 
   expect(await screen.findByText('Use at most 300 characters')).toBeOnTheScreen();
 });
@@ -55,10 +56,10 @@ test('refuses a comment of 301 characters', async () => {
 test('keeps the comment after a failed submission', async () => {
   const { server } = await openCompletedRide();
   server.routes.rateRide = () => Promise.reject(new ApiError('internal_error', 'rateRide failed'));
-  await pressControl('radio', '4 stars');
+  await selectOption('radio', '4 stars');
   fireEvent.changeText(screen.getByLabelText('Comment'), 'Smooth ride');
 
-  await pressControl('button', 'Submit rating');
+  await pressButton('Submit rating');
 
   expect(await screen.findByText(/^Rating not sent/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Smooth ride');
@@ -67,9 +68,9 @@ test('keeps the comment after a failed submission', async () => {
 test('treats already_rated as success', async () => {
   const { server } = await openCompletedRide();
   server.routes.rateRide = () => Promise.reject(new ApiError('already_rated', 'the ride is already rated'));
-  await pressControl('radio', '4 stars');
+  await selectOption('radio', '4 stars');
 
-  await pressControl('button', 'Submit rating');
+  await pressButton('Submit rating');
 
   expect(await screen.findByText('Thanks for your rating')).toBeOnTheScreen();
 });
@@ -77,7 +78,7 @@ test('treats already_rated as success', async () => {
 test('Skip tells the server and opens Home', async () => {
   const { server, waitForHome } = await openCompletedRide();
 
-  await pressControl('button', 'Skip');
+  await pressButton('Skip');
 
   await waitForHome();
   expect(server.listRequests('skipRating')).toHaveLength(1);
@@ -85,10 +86,10 @@ test('Skip tells the server and opens Home', async () => {
 
 test('Skip asks before it discards a comment', async () => {
   await openCompletedRide();
-  await pressControl('radio', '4 stars');
+  await selectOption('radio', '4 stars');
   fireEvent.changeText(screen.getByLabelText('Comment'), 'Smooth ride');
 
-  await pressControl('button', 'Skip');
+  await pressButton('Skip');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -98,8 +99,8 @@ test('a driver who disputes the payment goes on to the rating', async () => {
   const payment = buildPayment({ status: 'disputed' });
   server.routes.confirmPayment = () => ({ ...ride, version: ride.version + 1, payment });
 
-  await pressControl('button', 'Not received');
-  await pressControl('button', 'Report not paid');
+  await pressButton('Not received');
+  await pressButton('Report not paid');
 
   expect(await screen.findByText('How was your ride with Maya?')).toBeOnTheScreen();
   expect(server.listRequests('confirmPayment')).toMatchObject([{ body: { isPaymentReceived: false } }]);
@@ -111,7 +112,7 @@ test('an accepted offer opens the ride although a comment is unsent', async () =
     payment: buildPayment({ status: 'paid' }),
   });
   const nextRide = buildRide({ id: 'next', status: 'accepted', viewerRole: 'driver' });
-  await pressControl('radio', '4 stars');
+  await selectOption('radio', '4 stars');
   fireEvent.changeText(screen.getByLabelText('Comment'), 'Friendly');
   act(() => runtime.rides.applyOffer(buildOffer({ rideId: nextRide.id })));
   await screen.findByRole('button', { name: 'Accept' });

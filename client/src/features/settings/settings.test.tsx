@@ -61,7 +61,7 @@ describe('preferences', () => {
     expect(await screen.findByText('That setting wasn’t saved')).toBeOnTheScreen();
     expect(
       await screen.findByRole('switch', { name: 'Show my first name only', checked: true }),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   test('hides the rider’s options from a driver', async () => {

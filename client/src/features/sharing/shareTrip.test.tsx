@@ -1,7 +1,8 @@
 import { ApiError, type ShareLink, type TrustedContact } from '@sameway/contracts';
 import { buildRide } from '@sameway/dev-app/src/testing/fixtures';
+import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 const ride = buildRide({ status: 'in_progress' });
 const CONTACTS: TrustedContact[] = ['Elin', 'Sam', 'Noor', 'Tomas', 'Ingrid'].map((name, index) => ({
@@ -17,11 +18,6 @@ const buildLink = (contactId: string | null = null): ShareLink => ({
   contactId,
   createdAt: ride.requestedAt,
 });
-
-const pressButton = async (name: string | RegExp) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 
 const renderSharing = async (initialLinks: ShareLink[] = []) => {
   let links = initialLinks;
