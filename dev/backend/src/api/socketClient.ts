@@ -81,7 +81,7 @@ export const openUserSocket = async (client: ApiClient, socket: Socket): Promise
     emit: async <Name extends ClientEventName>(name: Name, payload: ClientEventPayload<Name>) => {
       const acknowledgement = (await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-        .emitWithAck(name as string, payload)) as Acknowledgement<ClientEventName>;
+        .emitWithAck(name, payload)) as Acknowledgement<ClientEventName>;
       if (!acknowledgement.ok) throw toApiError(acknowledgement.error);
       return acknowledgement as object as ClientEventResults[Name];
     },

@@ -1,0 +1,3 @@
+import { runTestFiles } from '../testing/runTestFiles';
+
+await runTestFiles({ directories: ['server/test/faults'] });
