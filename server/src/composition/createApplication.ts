@@ -1,7 +1,7 @@
 import type { RequestListener } from 'node:http';
 import { createAccountHandlers } from '../adapters/http/accountHandlers';
 import { createCityHandlers } from '../adapters/http/cityHandlers';
-import { createHttpApp } from '../adapters/http/createHttpApp';
+import { createRequestListener } from '../adapters/http/createRequestListener';
 import { createSharePageRouter } from '../adapters/http/sharePage/createSharePageRouter';
 import { createMapboxShareMap } from '../adapters/http/sharePage/shareMap';
 import { createSharpPhotoEncoder } from '../adapters/images/createSharpPhotoEncoder';
@@ -35,7 +35,6 @@ export const createApplication = (
   publicUrl: string,
 ): Application => {
   const { io, database, cityCatalog, routing, rateLimiter, logger } = infrastructure;
-  const { trustedProxies } = config;
 
   const rideModule = createRideModule({ ...infrastructure, publicUrl });
   const accountDependencies: AccountDependencies = {
@@ -47,11 +46,10 @@ export const createApplication = (
   };
 
   serveUserSockets(io, { ...infrastructure, handlers: rideModule.eventHandlers });
-  serveShareSockets(io, { ...infrastructure, trustedProxies, getSharedTrip: rideModule.getSharedTrip });
-  const requestListener = createHttpApp({
+  serveShareSockets(io, { ...infrastructure, getSharedTrip: rideModule.getSharedTrip });
+  const requestListener = createRequestListener({
     ...infrastructure,
     publicUrl,
-    trustedProxies,
     middleware,
     sharePageRouter: createSharePageRouter({
       getSharedTrip: rideModule.getSharedTrip,

@@ -2,6 +2,7 @@ import { createLogger } from '../adapters/logging/createLogger';
 import { createMetrics, type Metrics } from '../adapters/metrics/createMetrics';
 import { createPool } from '../adapters/postgres/createPool';
 import { createPostgresDatabase } from '../adapters/postgres/createPostgresDatabase';
+import { createAddressKeyReader, type ReadAddressKey } from '../adapters/rateLimit/createAddressKeyReader';
 import { createRateLimiter, type RateLimiter } from '../adapters/rateLimit/createRateLimiter';
 import { DEFAULT_RATE_LIMITS } from '../adapters/rateLimit/rateLimits';
 import { createEventPublisher } from '../adapters/realtime/createEventPublisher';
@@ -33,6 +34,7 @@ export type Infrastructure = {
   credentials: Credentials;
   authenticator: Authenticator;
   rateLimiter: RateLimiter;
+  readAddressKey: ReadAddressKey;
   metrics: Metrics;
   /** Call after `io` is closed. */
   closePools: () => Promise<unknown>;
@@ -74,6 +76,7 @@ export const createInfrastructure = async (options: ServerOptions): Promise<Infr
     credentials,
     authenticator,
     rateLimiter: createRateLimiter(options.rateLimits ?? DEFAULT_RATE_LIMITS, usedPool, config.authSecret),
+    readAddressKey: createAddressKeyReader(config.trustedProxies),
     metrics: createMetrics({ pool: usedPool, getSocketCount: () => io.of('/').sockets.size }),
     closePools: () => Promise.all([pool.end(), closeAdapterPool()]),
   };

@@ -21,7 +21,7 @@ export type ServerOptions = {
   rateLimits?: RateLimits;
   /** Replaces Mapbox on the share page. */
   shareMap?: ShareMap;
-  /** Express middleware or routers that run before the API. */
+  /** Express middleware or routers for the requests that match no API route. */
   middleware?: RequestHandler[];
   /** When false, the caller runs them through `runBackgroundTasks` and `refreshCities`. */
   runsBackgroundTasks?: boolean;

@@ -1,13 +1,16 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import { parse as parseQueryString } from 'node:querystring';
 import { MAX_PHOTO_BYTES, ROUTES, type RouteDefinition, type RouteName } from '@sameway/contracts';
-import express, { type Request, type RequestHandler, type Response, type Router } from 'express';
+import express from 'express';
 import type { Authenticator } from '../../core/auth/authenticator';
 import type { Logger } from '../../ports/Logger';
 import type { Metrics } from '../metrics/createMetrics';
 import { parseInput } from '../protocol/parseInput';
-import { getAddressKey, type RateLimiter } from '../rateLimit/createRateLimiter';
+import type { ReadAddressKey } from '../rateLimit/createAddressKeyReader';
+import type { RateLimiter } from '../rateLimit/createRateLimiter';
 import type { RateLimitName } from '../rateLimit/rateLimits';
 import type { RouteHandlers } from './routeHandlers';
-import { sendError } from './sendError';
+import { sendError, sendJson, sendNoContent } from './sendResponse';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 
@@ -31,33 +34,52 @@ const RATE_LIMIT_BY_ROUTE: Partial<Record<RouteName, RateLimitName>> = {
 const jsonParser = express.json({ limit: MAX_JSON_BODY_BYTES, type: () => true });
 const imageParser = express.raw({ limit: MAX_PHOTO_BYTES, type: () => true });
 
+/** A plain Node request, to which the router adds `params` and a body parser adds `body`. */
+type RoutedRequest = IncomingMessage & { params: object; body?: unknown };
+type NodeMiddleware = (
+  request: IncomingMessage,
+  response: ServerResponse,
+  next: (error?: unknown) => void,
+) => void;
+
 export type ApiRouterDependencies = {
   handlers: RouteHandlers;
   authenticator: Authenticator;
   rateLimiter: RateLimiter;
+  readAddressKey: ReadAddressKey;
   metrics: Metrics;
   logger: Logger;
 };
 
-const runParser = (parser: RequestHandler, request: Request, response: Response): Promise<unknown> =>
+const runParser = (
+  parser: NodeMiddleware,
+  request: RoutedRequest,
+  response: ServerResponse,
+): Promise<unknown> =>
   new Promise((resolve, reject) =>
     parser(request, response, (error?: unknown) =>
       error instanceof Error ? reject(error) : resolve(request.body),
     ),
   );
 
-const readBody = async (route: RouteDefinition, request: Request, response: Response): Promise<unknown> => {
+const readBody = async (
+  route: RouteDefinition,
+  request: RoutedRequest,
+  response: ServerResponse,
+): Promise<unknown> => {
   if (route.hasImageBody) return (await runParser(imageParser, request, response)) ?? new Uint8Array();
   return route.body && parseInput(route.body, (await runParser(jsonParser, request, response)) ?? {}, 'body');
 };
 
-const getBearerToken = (request: Request): string | undefined =>
+const readQuery = ({ url = '' }: RoutedRequest): object => parseQueryString(url.replace(/^[^?]*\??/, ''));
+
+const getBearerToken = (request: RoutedRequest): string | undefined =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 const createRouteHandler = (
   name: RouteName,
-  { handlers, authenticator, rateLimiter, metrics, logger }: ApiRouterDependencies,
-): RequestHandler => {
+  { handlers, authenticator, rateLimiter, readAddressKey, metrics, logger }: ApiRouterDependencies,
+): ((request: RoutedRequest, response: ServerResponse) => Promise<void>) => {
   const route: RouteDefinition = ROUTES[name];
   const handleRequest = handlers[name] as (request: object) => unknown;
   const rateLimitNames = [
@@ -66,26 +88,25 @@ const createRouteHandler = (
   ] as const;
 
   // The caller is authenticated and counted before the body is read.
-  const runRoute = async (request: Request, response: Response): Promise<unknown> => {
+  const runRoute = async (request: RoutedRequest, response: ServerResponse): Promise<unknown> => {
     const caller = route.isPublic ? null : await authenticator.authenticate(getBearerToken(request));
     for (const limitName of rateLimitNames) {
-      if (limitName) await rateLimiter.consume(limitName, caller?.userId ?? getAddressKey(request.ip ?? ''));
+      if (limitName) await rateLimiter.consume(limitName, caller?.userId ?? readAddressKey(request));
     }
     return handleRequest({
       userId: caller?.userId,
       params: route.params && parseInput(route.params, request.params, 'params'),
-      query: route.query && parseInput(route.query, request.query, 'query'),
+      query: route.query && parseInput(route.query, readQuery(request), 'query'),
       body: await readBody(route, request, response),
     });
   };
 
   return async (request, response) => {
     const startedAtMs = performance.now();
-    response.setHeader('Cache-Control', 'no-store');
     try {
       const result = await runRoute(request, response);
-      if (route.response) response.json(result);
-      else response.status(204).end();
+      if (route.response) sendJson(response, 200, result);
+      else sendNoContent(response);
     } catch (error) {
       sendError(response, error, name, logger);
     }
@@ -93,10 +114,11 @@ const createRouteHandler = (
   };
 };
 
-export const createApiRouter = (dependencies: ApiRouterDependencies): Router => {
+/** The router works without an Express application: its handlers use only Node's request and response. */
+export const createApiRouter = (dependencies: ApiRouterDependencies): NodeMiddleware => {
   const router = express.Router();
   for (const name of Object.keys(ROUTES) as RouteName[]) {
     router[ROUTES[name].method](ROUTES[name].path, createRouteHandler(name, dependencies));
   }
-  return router;
+  return router as unknown as NodeMiddleware;
 };

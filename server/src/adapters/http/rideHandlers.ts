@@ -10,13 +10,13 @@ import { recordFixes } from '../../core/presence/recordFixes';
 import { rateRide, skipRating } from '../../core/ratings/rateRide';
 import { cancelRide } from '../../core/rides/cancelRide';
 import { completeRide } from '../../core/rides/completeRide';
+import { getRide } from '../../core/rides/getRide';
 import { getUserState } from '../../core/rides/getUserState';
 import { arriveAtPickup, startRide } from '../../core/rides/pickupTransitions';
 import { requestRide } from '../../core/rides/requestRide';
 import { rerouteRide } from '../../core/rides/rerouteRide';
 import type { RideCommand } from '../../core/rides/rideAccess';
 import type { RideDependencies } from '../../core/rides/rideDependencies';
-import { getRide } from '../../core/rides/rideView';
 import {
   createShareLink,
   listShareLinks,

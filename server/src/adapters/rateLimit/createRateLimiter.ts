@@ -1,6 +1,5 @@
 import { createHmac } from 'node:crypto';
 import { ApiError } from '@sameway/contracts';
-import ipAddresses from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { RateLimitName, RateLimits } from './rateLimits';
@@ -17,13 +16,6 @@ export type RateLimiter = {
   consume: (name: RateLimitName, key: string) => Promise<void>;
   /** Reverses one `consume`. */
   refund: (name: RateLimitName, key: string) => Promise<void>;
-};
-
-/** An IPv6 subscriber controls a whole /64, so that prefix is the key. */
-export const getAddressKey = (ipAddress: string): string => {
-  if (!ipAddresses.IPv6.isValid(ipAddress)) return ipAddress;
-  const address = ipAddresses.process(ipAddress);
-  return address instanceof ipAddresses.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 };
 
 /** Without `pool`, every limit is counted in this process. */

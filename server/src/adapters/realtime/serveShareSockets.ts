@@ -1,30 +1,25 @@
 import { ApiError, SHARE_NAMESPACE, shareTokenSchema, type SharedTrip } from '@sameway/contracts';
-import proxyAddress from 'proxy-addr';
 import type { Socket } from 'socket.io';
 import type { Logger } from '../../ports/Logger';
-import { getAddressKey, type RateLimiter } from '../rateLimit/createRateLimiter';
+import type { ReadAddressKey } from '../rateLimit/createAddressKeyReader';
+import type { RateLimiter } from '../rateLimit/createRateLimiter';
 import type { SocketServer } from './createSocketServer';
 import { getShareRoom } from './rooms';
 
 type ShareSocketDependencies = {
   getSharedTrip: (token: string) => Promise<SharedTrip>;
   rateLimiter: RateLimiter;
-  trustedProxies: string[];
+  readAddressKey: ReadAddressKey;
   logger: Logger;
 };
 
 /** Serves the read-only room of a share token. No client event has a handler. */
 export const serveShareSockets = (
   io: SocketServer,
-  { getSharedTrip, rateLimiter, trustedProxies, logger }: ShareSocketDependencies,
+  { getSharedTrip, rateLimiter, readAddressKey, logger }: ShareSocketDependencies,
 ): void => {
-  const isTrustedProxy = proxyAddress.compile(trustedProxies);
-
   const joinSharedTrip = async (socket: Socket): Promise<SharedTrip> => {
-    await rateLimiter.consume(
-      'publicRequestsPerAddress',
-      getAddressKey(proxyAddress(socket.request, isTrustedProxy)),
-    );
+    await rateLimiter.consume('publicRequestsPerAddress', readAddressKey(socket.request));
     const token = shareTokenSchema.safeParse(socket.handshake.auth.token);
     if (!token.success) return { status: 'ended' };
     // Joining first leaves no gap: an earlier revocation shows in the trip, and a later one reaches the room.

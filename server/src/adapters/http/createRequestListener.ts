@@ -1,19 +1,18 @@
+import type { RequestListener } from 'node:http';
 import { ApiError, idSchema } from '@sameway/contracts';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { PhotoRepository } from '../../ports/AccountRepositories';
-import { getAddressKey } from '../rateLimit/createRateLimiter';
 import { createApiRouter, type ApiRouterDependencies } from './createApiRouter';
 import { createOpenApiDocument } from './createOpenApiDocument';
-import { sendError } from './sendError';
+import { sendError, sendJson } from './sendResponse';
 
-type HttpAppDependencies = ApiRouterDependencies & {
+type HttpDependencies = ApiRouterDependencies & {
   photos: PhotoRepository;
   checkDatabase: () => Promise<unknown>;
   publicUrl: string;
-  trustedProxies: string[];
   sharePageRouter: RequestHandler;
-  /** Runs before every route and security header. */
+  /** Receives each request that matches no API route, before the security headers are set. */
   middleware: RequestHandler[];
 };
 
@@ -30,12 +29,13 @@ const createPhotoHandler =
       .send(jpeg);
   };
 
-export const createHttpApp = (dependencies: HttpAppDependencies): Express => {
-  const { rateLimiter, logger } = dependencies;
+/** Serves everything except the routes in `ROUTES`. */
+const createExpressApp = (dependencies: HttpDependencies): Express => {
+  const { rateLimiter, readAddressKey, logger } = dependencies;
   let openApiDocument: object | undefined;
 
   const limitByAddress: RequestHandler = async (request, _response, next) => {
-    await rateLimiter.consume('publicRequestsPerAddress', getAddressKey(request.ip ?? ''));
+    await rateLimiter.consume('publicRequestsPerAddress', readAddressKey(request));
     next();
   };
 
@@ -44,13 +44,12 @@ export const createHttpApp = (dependencies: HttpAppDependencies): Express => {
     else sendError(response, error, 'http', logger);
   };
 
-  const app = express().set('trust proxy', dependencies.trustedProxies).disable('etag');
+  const app = express().disable('etag');
   for (const handler of dependencies.middleware) app.use(handler);
   app.use(helmet());
-  app.use(createApiRouter(dependencies));
   app.get('/health', async (_request, response) => {
     await dependencies.checkDatabase();
-    response.set('Cache-Control', 'no-store').json({ status: 'ok' });
+    sendJson(response, 200, { status: 'ok' });
   });
   app.use(limitByAddress);
   app.use(dependencies.sharePageRouter);
@@ -62,4 +61,18 @@ export const createHttpApp = (dependencies: HttpAppDependencies): Express => {
     throw new ApiError('not_found', `No ${request.method} route has this path`);
   });
   return app.use(handleError);
+};
+
+/**
+ * API requests bypass the Express application. It replaces the prototypes of each request and response,
+ * which with helmet and `response.json` more than triples the CPU time of a small request.
+ */
+export const createRequestListener = (dependencies: HttpDependencies): RequestListener => {
+  const apiRouter = createApiRouter(dependencies);
+  const app = createExpressApp(dependencies);
+  return (request, response) =>
+    apiRouter(request, response, (error) => {
+      if (error) sendError(response, error, 'http', dependencies.logger);
+      else app(request, response);
+    });
 };
