@@ -78,4 +78,4 @@ export const operatorLinksSchema = z.object({
 export type OperatorLinks = z.infer<typeof operatorLinksSchema>;
 
 export const getFirstName = (displayName: string): string =>
-  displayName === DELETED_USER_NAME ? displayName : (displayName.split(/\s+/)[0] ?? displayName);
+  displayName === DELETED_USER_NAME ? displayName : (displayName.split(/\s/, 1)[0] ?? displayName);

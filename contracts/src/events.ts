@@ -11,7 +11,7 @@ export const CLIENT_EVENT_SCHEMAS = {
   'offer:respond': offerResponseSchema,
   'chat:send': messageInputSchema,
   'chat:read': readReceiptSchema,
-  'ride:join': z.object({ rideId: idSchema }),
+  'ride:join': z.object({ rideId: idSchema, knownVersion: z.int().optional() }),
 };
 
 export type ClientEventName = keyof typeof CLIENT_EVENT_SCHEMAS;
@@ -23,7 +23,8 @@ export type ClientEventResults = {
   'offer:respond': { ride: Ride | null };
   'chat:send': { message: Message };
   'chat:read': object;
-  'ride:join': { ride: Ride };
+  /** `ride` is null when `knownVersion` is the ride's current version. */
+  'ride:join': { ride: Ride | null };
 };
 
 export type Acknowledgement<Name extends ClientEventName> =

@@ -1,3 +1,4 @@
+import type { ActivityRepository } from './ActivityRepository';
 import type { MessageRepository } from './MessageRepository';
 import type { OfferRepository } from './OfferRepository';
 import type { PaymentRepository } from './PaymentRepository';
@@ -17,5 +18,6 @@ export type RideRepositories = {
   shareLinks: ShareLinkRepository;
   ratings: RatingRepository;
   payments: PaymentRepository;
+  activity: ActivityRepository;
   rideData: RideDataRepository;
 };

@@ -65,6 +65,8 @@ export type AssignmentRecord = {
   cancelledAt: Date | null;
 };
 
+export type RideVersionRecord = Pick<RideRecord, 'id' | 'version' | 'riderId' | 'driverId'>;
+
 export type SearchRecord = Pick<
   RideRecord,
   'id' | 'class' | 'pickup' | 'dropoff' | 'searchRadiusKm' | 'searchStartedAt'
@@ -105,6 +107,7 @@ export type RideRepository = {
   findByClientId: (riderId: string, clientId: string) => Promise<RideRecord | null>;
   /** The user's active ride in either role. */
   findActiveByUser: (userId: string) => Promise<RideRecord | null>;
+  listVersions: (ids: string[]) => Promise<RideVersionRecord[]>;
   /** Every searching ride, oldest search first. */
   listSearches: () => Promise<SearchRecord[]>;
   listActiveIdsRequestedBefore: (time: Date) => Promise<string[]>;

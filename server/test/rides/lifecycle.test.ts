@@ -13,6 +13,38 @@ const buildTrace = (distanceKm: number, finalAgeMs = 0) => {
   }));
 };
 
+describeRides('ride:join', (fixture) => {
+  test('omits a ride that is still at knownVersion', async () => {
+    const { rider, params } = await fixture.createRide('accepted');
+    const { version } = await rider.call('getRide', { params });
+
+    const { ride } = await rider.socket.emit('ride:join', { rideId: params.id, knownVersion: version });
+
+    assert.equal(ride, null);
+  });
+
+  test('returns a ride that has changed since knownVersion', async () => {
+    const { rider, driver, params } = await fixture.createRide('accepted');
+    const { version } = await rider.call('getRide', { params });
+    await driver.call('arriveAtPickup', { params, body: {} });
+
+    const { ride } = await rider.socket.emit('ride:join', { rideId: params.id, knownVersion: version });
+
+    assert.equal(ride?.status, 'arrived');
+  });
+
+  test('refuses an outsider who names the current version', async () => {
+    const { rider, params } = await fixture.createRide('accepted');
+    const { version } = await rider.call('getRide', { params });
+    const outsider = await (await fixture.server.createRider()).connect();
+
+    await assertRefusal(
+      outsider.emit('ride:join', { rideId: params.id, knownVersion: version }),
+      'not_found',
+    );
+  });
+});
+
 describeRides('transitions', (fixture) => {
   test('the rider receives each status in order', async () => {
     const { rider } = await fixture.createRide('completed');

@@ -83,7 +83,7 @@ describeRides('positions', (fixture) => {
     await rider.socket.emit('presence:update', POINT);
 
     const { ride } = await driver.socket.emit('ride:join', { rideId: params.id });
-    assert.equal(ride.riderPosition, null);
+    assert.equal(ride!.riderPosition, null);
     assert.deepEqual(
       driver.socket.listEvents('ride:rider_position').map(({ lng }) => lng),
       [PICKUP.lng],
@@ -96,7 +96,7 @@ describeRides('positions', (fixture) => {
     await driver.socket.emit('presence:update', POINT);
 
     const { ride } = await rider.socket.emit('ride:join', { rideId: params.id });
-    assert.deepEqual([ride.driverPosition, rider.socket.listEvents('ride:driver_position')], [null, []]);
+    assert.deepEqual([ride!.driverPosition, rider.socket.listEvents('ride:driver_position')], [null, []]);
   });
 
   test("the trace and the rider's position are deleted after the ride", async () => {

@@ -19,8 +19,16 @@ export const startRideSynchronization = ({ rides, realtime, queryClient }: Depen
 
   const refreshActiveRide = (): void => {
     const ride = rides.getActiveRide();
-    // After a failure the cached ride stays visible until the next poll.
-    if (ride) rides.fetchRide(ride.id).catch(() => undefined);
+    if (!ride) return;
+    // An unacknowledged `ride:join` also reveals a half-open socket, which the client then replaces.
+    realtime
+      .emit('ride:join', { rideId: ride.id, knownVersion: ride.version })
+      .then(
+        (result) => result.ride && rides.applyRide(result.ride),
+        () => rides.fetchRide(ride.id),
+      )
+      // After a failure the cached ride stays visible until the next poll.
+      .catch(() => undefined);
   };
 
   const isUserStatePollDue = (): boolean => {

@@ -1,4 +1,4 @@
-import type { Pool, PoolClient, QueryResultRow } from 'pg';
+import type { FieldDef, Pool, PoolClient, QueryResultRow } from 'pg';
 
 /** Runs parameterised SQL. Result columns are renamed from snake_case to camelCase. */
 export type SqlClient = {
@@ -14,7 +14,7 @@ const toCamelCase = (name: string): string =>
   name.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
 const toSnakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-type Statement = { name: string; keys?: string[] };
+type Statement = { name: string; toRow?: (columns: unknown[]) => QueryResultRow };
 
 // A named statement is parsed once per connection. SQL text never contains values, so the map is bounded.
 const statementsByText = new Map<string, Statement>();
@@ -23,6 +23,17 @@ const getStatement = (text: string): Statement => {
   const statement = statementsByText.get(text) ?? { name: `statement_${statementsByText.size}` };
   statementsByText.set(text, statement);
   return statement;
+};
+
+const createRowMapper = (fields: FieldDef[]): NonNullable<Statement['toRow']> => {
+  const keys = fields.map((field) => toCamelCase(field.name));
+  // Copies of one template share a hidden class. V8 turns an object that gains many keys into a hash table.
+  const template = Object.fromEntries(keys.map((key) => [key, null]));
+  return (columns) => {
+    const row: QueryResultRow = { ...template };
+    keys.forEach((key, index) => (row[key] = columns[index]));
+    return row;
+  };
 };
 
 export const createSqlClient = (connection: Pool | PoolClient): SqlClient => {
@@ -34,12 +45,8 @@ export const createSqlClient = (connection: Pool | PoolClient): SqlClient => {
       values,
       rowMode: 'array',
     });
-    const keys = (statement.keys ??= result.fields.map((field) => toCamelCase(field.name)));
-    return result.rows.map((columns) => {
-      const row: QueryResultRow = {};
-      keys.forEach((key, index) => (row[key] = columns[index]));
-      return row as Row;
-    });
+    statement.toRow ??= createRowMapper(result.fields);
+    return result.rows.map(statement.toRow) as Row[];
   };
 
   const execute = async (text: string, values?: unknown[]): Promise<void> => {

@@ -12,7 +12,7 @@ import type { Repositories } from '../../ports/Database';
 import type { MessageRecord } from '../../ports/MessageRepository';
 import { getCounterpartId, loadRide, requireParticipant, type RideCommand } from '../rides/rideAccess';
 import type { RideDependencies } from '../rides/rideDependencies';
-import { getVisibleName } from '../rides/rideView';
+import { getVisibleName } from '../rides/participantView';
 
 const MESSAGE_PAGE_SIZE = 200;
 

@@ -1,8 +1,11 @@
-import { POSITION_MAX_AGE_MS, type Coordinates } from '@sameway/contracts';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
+import { measureDistanceKm, POSITION_MAX_AGE_MS, type Coordinates } from '@sameway/contracts';
+import { degreesToRadians, lengthToRadians } from '@turf/helpers';
+import Flatbush from 'flatbush';
 import type { AvailabilityRepository, AvailableDriver } from '../../ports/PresenceRepositories';
 import type { TimeProvider } from '../../ports/TimeProvider';
+
+// Covers the change of Mercator's scale across the largest search radius, up to 85° of latitude.
+const PROJECTION_MARGIN = 1.01;
 
 type NearestQuery = {
   center: Coordinates;
@@ -18,10 +21,18 @@ export type DriverIndex = {
   findNearest: (query: NearestQuery) => AvailableDriver[];
 };
 
-const buildTree = (drivers: AvailableDriver[]): KDBush => {
-  const tree = new KDBush(drivers.length);
-  for (const driver of drivers) tree.add(driver.lng, driver.lat);
-  return tree.finish();
+/** Mercator has one scale in every direction from a point, so a planar search needs no trigonometry per driver. */
+const toMercator = ({ lat, lng }: Coordinates): [x: number, y: number] => [
+  degreesToRadians(lng),
+  Math.asinh(Math.tan(degreesToRadians(lat))),
+];
+
+const buildTree = (drivers: AvailableDriver[]): Flatbush | null => {
+  if (drivers.length === 0) return null;
+  const tree = new Flatbush(drivers.length);
+  for (const driver of drivers) tree.add(...toMercator(driver));
+  tree.finish();
+  return tree;
 };
 
 export const createDriverIndex = (
@@ -43,9 +54,15 @@ export const createDriverIndex = (
         const driver = drivers[index];
         return driver !== undefined && filter(driver);
       };
-      return around(tree, center.lng, center.lat, limit, radiusKm, matchesFilter).flatMap(
-        (index) => drivers[index] ?? [],
-      );
+      const mercatorRadius =
+        (PROJECTION_MARGIN * lengthToRadians(radiusKm)) / Math.cos(degreesToRadians(center.lat));
+      const indices = tree?.neighbors(...toMercator(center), limit, mercatorRadius, matchesFilter) ?? [];
+      const candidates = indices.map((index) => drivers[index]).filter((driver) => driver !== undefined);
+      // Exact distances are needed only when the candidates reach the edge of the radius.
+      const farthest = candidates.at(-1);
+      return farthest && measureDistanceKm(center, farthest) * PROJECTION_MARGIN > radiusKm
+        ? candidates.filter((driver) => measureDistanceKm(center, driver) <= radiusKm)
+        : candidates;
     },
   };
 };

@@ -12,7 +12,7 @@ import type { AvailableDriver } from '../../ports/PresenceRepositories';
 import { toCity } from '../cities/toCity';
 import { getRideCity, loadRide, requireRole, type RideCommand } from '../rides/rideAccess';
 import type { RideDependencies } from '../rides/rideDependencies';
-import { getUserFirstName } from '../rides/rideView';
+import { getUserFirstName } from '../rides/participantView';
 import { findEligibleDrivers } from './eligibility';
 import { findSearchDrivers } from './searchRules';
 

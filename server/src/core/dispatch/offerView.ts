@@ -3,7 +3,7 @@ import type { OfferRecord } from '../../ports/OfferRepository';
 import type { RideRecord } from '../../ports/RideRepository';
 import { loadRideContext } from '../rides/rideContext';
 import type { RideDependencies } from '../rides/rideDependencies';
-import { getUserFirstName } from '../rides/rideView';
+import { getUserFirstName } from '../rides/participantView';
 
 export const loadOfferView = async (
   { database, time }: RideDependencies,

@@ -1,7 +1,7 @@
 import type { Address, Page, RideSummary } from '@sameway/contracts';
 import type { HistoryRecord } from '../../ports/RideRepository';
 import type { RideDependencies } from '../rides/rideDependencies';
-import { toRideSummary } from '../rides/rideView';
+import { toRideSummary } from '../rides/rideSummaryView';
 import { buildNextCursor, parsePageQuery } from './pagination';
 
 const MAX_RECENT_DESTINATION_COUNT = 6;

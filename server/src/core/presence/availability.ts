@@ -1,22 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type Availability, type DestinationFilter } from '@sameway/contracts';
 import { withdrawPendingOffer } from '../dispatch/respondToOffer';
-import { findLastEndedRide } from '../history/findLastEndedRide';
 import { lockActiveUser } from '../rides/lockActiveUser';
 import type { RideDependencies } from '../rides/rideDependencies';
 
 const OFFLINE: Availability = { online: false, destinationFilter: null };
-
-/** A suspended driver reads as offline, since they get no offers. */
-export const getAvailability = async (
-  { database }: RideDependencies,
-  driverId: string,
-): Promise<Availability> => {
-  const availability = await database.availability.find(driverId);
-  const driver = availability && (await database.users.findById(driverId));
-  if (!availability || driver?.suspendedAt) return OFFLINE;
-  return { online: true, destinationFilter: availability.destinationFilter };
-};
 
 const takeDriverOnline = (
   { database }: RideDependencies,
@@ -27,7 +15,7 @@ const takeDriverOnline = (
     const driver = await lockActiveUser(repositories, driverId, 'driver');
     if (!driver.vehicle) throw new ApiError('vehicle_required', `driver ${driverId} has no vehicle`);
     const availability = await repositories.availability.find(driverId);
-    const lastRide = await findLastEndedRide(repositories.rides, driverId);
+    const lastRide = await repositories.activity.findLastEndedRide(driverId);
     await repositories.availability.save({
       driverId,
       destinationFilter,

@@ -1,7 +1,8 @@
 import { ApiError, type RatingInput, type Ride } from '@sameway/contracts';
 import { createStatusError, getCounterpartId, loadRide, type RideCommand } from '../rides/rideAccess';
 import type { RideDependencies } from '../rides/rideDependencies';
-import { isRatingWindowOpen, loadRideView } from '../rides/rideView';
+import { isRatingWindowOpen } from '../rides/rideSummaryView';
+import { loadRideView } from '../rides/rideView';
 
 export const rateRide = async (
   dependencies: RideDependencies,

@@ -14,7 +14,10 @@ export const getCounterpartId = (ride: RideRecord, userId: string): string | nul
   ride.riderId === userId ? ride.driverId : ride.riderId;
 
 /** Only the rider and the current driver may see a ride. To anyone else it does not exist. */
-export const requireParticipant = (ride: RideRecord | null, { rideId, userId }: RideCommand): RideRecord => {
+export const requireParticipant = <Row extends Pick<RideRecord, 'riderId' | 'driverId'>>(
+  ride: Row | null,
+  { rideId, userId }: RideCommand,
+): Row => {
   if (ride?.riderId === userId || ride?.driverId === userId) return ride;
   throw new ApiError('not_found', `ride ${rideId} not found`);
 };

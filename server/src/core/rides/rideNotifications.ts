@@ -1,7 +1,7 @@
 import type { PushPayload, Role } from '@sameway/contracts';
 import type { PushSender } from '../../ports/PushSender';
 import type { RideContext } from './rideContext';
-import { getUserFirstName } from './rideView';
+import { getUserFirstName } from './participantView';
 
 export type NotificationText = Pick<PushPayload, 'title' | 'body'>;
 

@@ -1,7 +1,7 @@
 import type { SharedTrip } from '@sameway/contracts';
 import { loadRideContext, type RideContext } from '../rides/rideContext';
 import type { RideDependencies } from '../rides/rideDependencies';
-import { getUserFirstName } from '../rides/rideView';
+import { getUserFirstName } from '../rides/participantView';
 
 export const ENDED_TRIP: SharedTrip = { status: 'ended' };
 

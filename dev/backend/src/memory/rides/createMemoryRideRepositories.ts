@@ -1,5 +1,6 @@
 import type { RideRepositories } from '@sameway/server/ports/RideRepositories';
 import type { MemoryStore } from '../memoryStore';
+import { createMemoryActivityRepository } from './memoryActivityRepository';
 import {
   createMemoryAssignmentRepository,
   createMemoryOfferRepository,
@@ -30,6 +31,7 @@ export const createMemoryRideRepositories = (store: MemoryStore): RideRepositori
     shareLinks: createMemoryShareLinkRepository(tables),
     ratings: createMemoryRatingRepository(tables),
     payments: createMemoryPaymentRepository(tables),
+    activity: createMemoryActivityRepository(tables),
     rideData: createMemoryRideDataRepository(tables),
   };
 };

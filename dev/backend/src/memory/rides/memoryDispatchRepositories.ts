@@ -16,6 +16,7 @@ export const createMemoryRideRepository = (tables: RideTables): RideRepository =
     findByClientId: async (riderId, clientId) =>
       findRow(rides, (ride) => ride.riderId === riderId && ride.clientId === clientId),
     findActiveByUser: async (userId) => findActiveRide(tables, userId),
+    listVersions: async (ids) => ids.flatMap((id) => rides.get(id) ?? []),
     listSearches: async () =>
       filterRows(rides, (ride) => ride.status === 'searching').sort(
         (first, second) => first.searchStartedAt.getTime() - second.searchStartedAt.getTime(),

@@ -1,5 +1,6 @@
 import type { RideRepositories } from '../../../ports/RideRepositories';
 import type { SqlClient } from '../sqlClient';
+import { createActivityRepository } from './activityRepository';
 import { createAvailabilityRepository } from './availabilityRepository';
 import { createMessageRepository } from './messageRepository';
 import { createOfferRepository } from './offerRepository';
@@ -20,5 +21,6 @@ export const createPostgresRideRepositories = (sql: SqlClient): RideRepositories
   shareLinks: createShareLinkRepository(sql),
   ratings: createRatingRepository(sql),
   payments: createPaymentRepository(sql),
+  activity: createActivityRepository(sql),
   rideData: createRideDataRepository(sql),
 });

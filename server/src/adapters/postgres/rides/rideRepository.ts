@@ -37,6 +37,8 @@ export const createRideRepository = (sql: SqlClient): RideRepository => ({
     sql.queryRow(`${SELECT_RIDES} WHERE rider_id = $1 AND client_id = $2`, [riderId, clientId]),
   findActiveByUser: (userId) =>
     sql.queryRow(`${SELECT_RIDES} WHERE (rider_id = $1 OR driver_id = $1) AND ended_at IS NULL`, [userId]),
+  listVersions: (ids) =>
+    sql.queryRows('SELECT id, version, rider_id, driver_id FROM rides WHERE id = ANY($1)', [ids]),
   listSearches: () =>
     sql.queryRows(
       `SELECT id, class, pickup, dropoff, search_radius_km, search_started_at
