@@ -3,8 +3,8 @@ import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from './directories';
 import type { RegisterCleanup } from './runDevCommand';
 
-// With these, the Expo CLI works without internet access and edits no project file.
-const PHONE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
+// With these, the Expo CLI works without internet access.
+const PHONE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const PREVIEW_ENVIRONMENT = { ...PHONE_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1' };
 
 const runInPreview = execa({
