@@ -6,6 +6,7 @@ import { startCoreRuntime } from '@sameway/dev-app/src/testing/startCoreRuntime'
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
+import { ConnectionError } from '../../ports/Transport';
 
 const RIDE_ID = buildRide().id;
 const IDLE_STATE = {
@@ -41,6 +42,16 @@ const createFixture = async (context: TestContext, state: Partial<UserState> = {
 
 test('polls the active ride every 10 s', async (context) => {
   const { server, rides, advanceTime } = await createFixture(context, { activeRide: buildRide() });
+  server.setRide(buildRide({ status: 'accepted' }));
+
+  await advanceTime(10_000);
+
+  assert.equal(rides.getActiveRide()?.status, 'accepted');
+});
+
+test('polls the active ride over HTTP when the socket does not answer', async (context) => {
+  const { server, rides, advanceTime } = await createFixture(context, { activeRide: buildRide() });
+  server.events['ride:join'] = () => Promise.reject(new ConnectionError('timeout', 'ride:join'));
   server.setRide(buildRide({ status: 'accepted' }));
 
   await advanceTime(10_000);
@@ -97,7 +108,9 @@ test('fetches the ending of a ride that has left the user state', async (context
 test('ends the ride of a driver who has lost access to it', async (context) => {
   const activeRide = buildRide({ status: 'accepted', viewerRole: 'driver' });
   const { server, rides, advanceTime } = await createFixture(context, { activeRide });
-  server.routes.getRide = () => Promise.reject(new ApiError('not_found', 'No such ride'));
+  const refuseAccess = () => Promise.reject(new ApiError('not_found', 'No such ride'));
+  server.events['ride:join'] = refuseAccess;
+  server.routes.getRide = refuseAccess;
 
   await advanceTime(10_000);
 

@@ -65,15 +65,17 @@ export const createFakeServer = (options: FakeServerOptions): FakeServer => {
   const statusStore = createStore<RealtimeStatus>(() => 'stopped');
   let isReachable = true;
 
+  const getRide = (rideId: string): Ride => {
+    const ride = ridesById.get(rideId);
+    if (!ride) throw new ApiError('not_found', `No ride has id ${rideId}`);
+    return ride;
+  };
+
   const routes: RouteHandlers = {
     getOperatorLinks: () => ({ supportUrl: null, privacyPolicyUrl: null, termsUrl: null }),
     getUser: () => options.user,
     getUserState: () => ({ serverTime: new Date().toISOString(), ...state }),
-    getRide: ({ params }) => {
-      const ride = ridesById.get(params.id);
-      if (!ride) throw new ApiError('not_found', `No ride has id ${params.id}`);
-      return ride;
-    },
+    getRide: ({ params }) => getRide(params.id),
     getPrivacyPrefs: () => ({
       firstNameOnly: true,
       shareLocationOnlyInRide: true,
@@ -84,7 +86,11 @@ export const createFakeServer = (options: FakeServerOptions): FakeServer => {
     signOut: () => undefined,
     ...options.routes,
   };
-  const events: EventHandlers = { 'presence:update': () => ({}), ...options.events };
+  const events: EventHandlers = {
+    'presence:update': () => ({}),
+    'ride:join': ({ rideId }) => ({ ride: getRide(rideId) }),
+    ...options.events,
+  };
 
   const answer = async (name: string, handler: unknown, request: unknown, token?: string): Promise<never> => {
     if (!isReachable) throw new ConnectionError('unreachable', name);
