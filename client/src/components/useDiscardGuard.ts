@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
+import { useRuntime } from '../runtime/runtimeContext';
 import { confirmDiscard } from './dialogStore';
 
 /**
@@ -10,10 +11,15 @@ import { confirmDiscard } from './dialogStore';
 export const useDiscardGuard = (hasUnsavedText: boolean): (() => void) => {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
+  const { rides } = useRuntime();
+  const [initialRideId] = useState(() => rides.getActiveRide()?.id);
 
   usePreventRemove(hasUnsavedText, ({ data }) => {
+    // A ride that starts or ends replaces the screen, and no dialog may delay that.
+    const hasRideChanged = rides.getActiveRide()?.id !== initialRideId;
     const confirmRemoval = async (): Promise<void> => {
-      if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+      if (isDisabledRef.current || hasRideChanged || (await confirmDiscard()))
+        navigation.dispatch(data.action);
     };
     void confirmRemoval();
   });

@@ -1,5 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
+import { closeDialog } from '../../components/dialogStore';
 import { activateTouchGuard } from '../../components/touchGuardStore';
 import { recordStackState } from './navigationActions';
 import { ACCOUNT_ROUTES, MAIN_ROUTES, MODAL_ROUTES, SIGNED_OUT_ROUTES } from './routeNames';
@@ -17,13 +18,19 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: 250,
 };
 
+const handleScreenFocus = (): void => {
+  // A dialog asks about the screen that opened it.
+  closeDialog(false);
+  activateTouchGuard();
+};
+
 const renderScreens = (names: string[], options?: NativeStackNavigationOptions): ReactElement[] =>
   names.map((name) => <Stack.Screen key={name} name={name} options={options} />);
 
 export const RootStack = ({ stage }: { stage: AppStage }): ReactElement => (
   <Stack
     screenOptions={SCREEN_OPTIONS}
-    screenListeners={{ state: (event) => recordStackState(event.data.state), focus: activateTouchGuard }}
+    screenListeners={{ state: (event) => recordStackState(event.data.state), focus: handleScreenFocus }}
   >
     <Stack.Protected guard={stage === 'main'}>
       {renderScreens(MAIN_ROUTES)}

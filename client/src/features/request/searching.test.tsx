@@ -1,9 +1,11 @@
 import { ApiError, type Ride } from '@sameway/contracts';
+import { createDeferred } from '@sameway/dev-app/src/testing/asyncControl';
 import { buildRide } from '@sameway/dev-app/src/testing/fixtures';
 import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
 import { REQUEST_ROUTES } from '@sameway/dev-app/src/testing/requestFixtures';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 const NEW_RIDE_ID = '00000000-0000-4000-8000-000000000201';
 
@@ -34,6 +36,20 @@ test('returns to Home after cancelling', async () => {
   await pressButton('Yes, cancel');
 
   await waitFor(() => expect(getPath()).toBe('/'));
+});
+
+test('stays on the screen that the rider opened during a slow cancellation', async () => {
+  const { server, getPath } = await renderSearch();
+  const response = createDeferred<undefined>();
+  server.routes.cancelRide = () => response.promise;
+  await pressButton('Cancel request');
+  await pressButton('Yes, cancel');
+  await act(async () => router.dismissTo('/settings'));
+
+  await act(async () => response.resolve(undefined));
+
+  await screen.findByText(/^Request cancelled/);
+  expect(getPath()).toBe('/settings');
 });
 
 test('withdraws the cancellation question when a driver accepts', async () => {

@@ -1,8 +1,10 @@
 import { ApiError, type TrustedContact } from '@sameway/contracts';
-import { DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
+import { createDeferred } from '@sameway/dev-app/src/testing/asyncControl';
+import { buildRide, DRIVER, RIDER } from '@sameway/dev-app/src/testing/fixtures';
 import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { renderApp } from '@sameway/dev-app/src/testing/renderApp';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 const PHOTO = { uri: 'file:///photo.jpg', bytes: new ArrayBuffer(8) };
 const PHOTO_URL = 'https://sameway.test/photos/1';
@@ -22,6 +24,19 @@ describe('profile', () => {
 
     expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Maya Berg');
+  });
+
+  test('withdraws the discard question when a slow save succeeds', async () => {
+    const response = createDeferred<typeof RIDER>();
+    await renderApp({ path, routes: { updateProfile: () => response.promise } });
+    fireEvent.changeText(await screen.findByLabelText('Your name'), 'Maya Berg');
+    await pressButton('Save name');
+    await pressButton('Back');
+    await screen.findByText('Discard your changes?');
+
+    await act(async () => response.resolve({ ...RIDER, displayName: 'Maya Berg' }));
+
+    await waitFor(() => expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen());
   });
 
   test('retries a failed upload with the same photo', async () => {
@@ -103,6 +118,16 @@ describe('vehicle', () => {
 
     await screen.findByText('Vehicle saved');
     expect(runtime.session.store.getState().user?.vehicle?.photoUrl).toBeNull();
+  });
+
+  test('is closed by a ride that the driver accepts, although it has a change', async () => {
+    const { server, getPath } = await renderApp({ path, user: DRIVER });
+    fireEvent.changeText(await screen.findByLabelText('Model'), 'Corolla');
+
+    await act(async () => server.sendRide(buildRide({ status: 'accepted', viewerRole: 'driver' })));
+    await act(async () => router.back());
+
+    expect(getPath()).toBe('/');
   });
 
   test('asks before discarding a change', async () => {

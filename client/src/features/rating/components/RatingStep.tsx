@@ -13,7 +13,6 @@ import { showToast } from '../../../components/toastStore';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { goBack } from '../../navigation/navigationActions';
-import { useActiveRide, usePendingOffer } from '../../ride/rideQueries';
 import { useRateRide, useSkipRating } from '../api/ratingMutations';
 import { getCounterpartName } from '../core/counterpartName';
 import { listRatingTags } from '../core/ratingTags';
@@ -30,10 +29,7 @@ export const RatingStep = ({ ride, payment }: CompletedRideProps): ReactElement 
   });
   const [stars, tags = [], comment = ''] = useWatch({ control, name: ['stars', 'tags', 'comment'] });
   const hasComment = comment.trim() !== '';
-  const pendingOffer = usePendingOffer();
-  const activeRide = useActiveRide();
-  // An accepted offer replaces this screen with the ride, and no dialog may delay that.
-  const disableGuard = useDiscardGuard(hasComment && pendingOffer === null && activeRide === null);
+  const disableGuard = useDiscardGuard(hasComment);
 
   const leaveScreen = (): void => {
     disableGuard();

@@ -3,7 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { showToast } from '../../../components/toastStore';
 import { useScopedDialog } from '../../../components/useScopedDialog';
 import { getErrorMessage } from '../../connectivity/errorMessages';
-import { goHome } from '../../navigation/navigationActions';
+import { goHome, isRideOpen } from '../../navigation/navigationActions';
 import { useCancelSearch } from '../api/requestQueries';
 
 const ACCEPTED_ERROR_CODES = ['cancellation_fee_changed', 'invalid_ride_status'];
@@ -34,7 +34,7 @@ export const useSearchCancellation = (
     // Unlike the callbacks of `mutate`, the promise settles after a status change has unmounted the caller.
     await mutateAsync(rideId).then(
       () => {
-        goHome();
+        if (isRideOpen(rideId)) goHome();
         showToast('Request cancelled. You weren’t charged.');
       },
       (error: unknown) => showToast(describeFailure(error), { tone: 'danger', title: 'Not cancelled' }),
