@@ -1,7 +1,7 @@
 import { measureDistanceKm, measureRouteProgress, type Maneuver } from '@sameway/contracts';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildDirectionsUrl, findUpcomingManeuver, truncatePath } from './guidance';
+import { findUpcomingManeuver, truncatePath } from './guidance';
 
 // 0.009 degrees are 1 km at the equator: 1 km north, 1 km east, 1 km north.
 const POINTS = [
@@ -37,16 +37,4 @@ test('truncates a path inside the segment that crosses the limit', () => {
 
 test('keeps a path that is shorter than the limit', () => {
   assert.deepEqual(truncatePath(POINTS, 5), POINTS);
-});
-
-test('hands iOS the destination for driving directions in Apple Maps', () => {
-  const url = buildDirectionsUrl('ios', { lat: 51.34, lng: -0.12 });
-
-  assert.equal(url, 'https://maps.apple.com/?daddr=51.340000,-0.120000&dirflg=d');
-});
-
-test('hands Android a geo URL', () => {
-  const url = buildDirectionsUrl('android', { lat: 51.34, lng: 12.37 });
-
-  assert.equal(url, 'geo:51.340000,12.370000?q=51.340000,12.370000');
 });

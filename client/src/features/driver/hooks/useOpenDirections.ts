@@ -1,7 +1,7 @@
 import type { Coordinates } from '@sameway/contracts';
 import { showToast } from '../../../components/toastStore';
 import { useServices } from '../../../runtime/runtimeContext';
-import { buildDirectionsUrl } from '../core/guidance';
+import { buildDirectionsUrl } from '../core/directionsUrl';
 
 /** Hands a destination to the phone's navigation app. */
 export const useOpenDirections = (): ((destination: Coordinates) => void) => {
