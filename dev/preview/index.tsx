@@ -12,11 +12,13 @@ import { registerRootComponent } from 'expo';
 import { adaptBrowser } from './src/device/adaptBrowser';
 import { createBrowserDeviceService } from './src/device/createBrowserDeviceService';
 import { loadSimulatedDevice } from './src/device/loadSimulatedDevice';
+import { simulateFontScale } from './src/device/simulateFontScale';
 import { startWorkerTicker } from './src/device/startWorkerTicker';
 import { tabStorage, tabTokenStorage } from './src/device/tabStorage';
 import { createPreviewMapView } from './src/map/createPreviewMapView';
 
 adaptBrowser();
+simulateFontScale();
 
 const apiUrl = window.location.origin;
 const device = loadSimulatedDevice(createDevApi(apiUrl));

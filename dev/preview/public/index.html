@@ -36,6 +36,11 @@
       textarea {
         field-sizing: content;
       }
+      /* simulateFontScale sets the attribute and the variables. */
+      [data-scaled-text] {
+        font-size: var(--scaled-font-size) !important;
+        line-height: var(--scaled-line-height) !important;
+      }
       @media (min-width: 600px) {
         html body {
           width: 390px;
@@ -48,7 +53,7 @@
       /* The browser scrolls an `overflow: hidden` box to reveal a focused control, which displaces the sheet. */
       div[data-testid='map-screen'],
       div[data-testid='map-screen'] > :has([data-testid='map-sheet']) {
-        overflow: clip;
+        overflow: clip !important;
       }
     </style>
   </head>

@@ -89,7 +89,12 @@ export const PreviewSurface = ({
 
   useEffect(() => {
     let isCurrent = true;
-    void mapStyle.then((style) => isCurrent && map?.setStyle(style));
+    void mapStyle.then((style) => {
+      if (!isCurrent || !map) return;
+      // A style that changes only colours loads no data, so no event would mark the map as busy.
+      setIsIdle(false);
+      map.setStyle(style).triggerRepaint();
+    });
     return () => {
       isCurrent = false;
     };
