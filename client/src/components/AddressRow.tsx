@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLayout } from '../theme/useLayout';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
@@ -24,29 +25,32 @@ export const AddressRow = ({
   isAccent = false,
   onPress,
   className,
-}: AddressRowProps): ReactElement => (
-  <Pressable
-    role="button"
-    onPress={() => {
-      onPress();
-    }}
-    className={clsx('min-h-[60px] flex-row items-center gap-3 py-2 active:opacity-60', className)}
-  >
-    <IconCircle icon={icon} tone={isAccent ? 'accent' : 'neutral'} />
-    <View className="flex-1">
-      <Text weight="bold" tone={isAccent ? 'accent' : 'foreground'} numberOfLines={2}>
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {subtitle}
+}: AddressRowProps): ReactElement => {
+  const { isStacked } = useLayout();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => {
+        onPress();
+      }}
+      className={clsx('min-h-[60px] flex-row items-center gap-3 py-2 active:opacity-60', className)}
+    >
+      <IconCircle icon={icon} tone={isAccent ? 'accent' : 'neutral'} />
+      <View className="flex-1">
+        <Text weight="bold" tone={isAccent ? 'accent' : 'foreground'} numberOfLines={2}>
+          {title}
         </Text>
-      ) : null}
-    </View>
-    {detail !== undefined && (
-      <Text variant="caption" tone="muted">
-        {detail}
-      </Text>
-    )}
-  </Pressable>
-);
+        {subtitle ? (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {detail !== undefined && !isStacked && (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      )}
+    </Pressable>
+  );
+};

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { FLOATING_SHADOW } from '../theme/shadows';
+import { useLayout } from '../theme/useLayout';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { STATUS_TONES } from './statusTones';
@@ -41,6 +42,23 @@ export const Banner = ({
 }: BannerProps): ReactElement => {
   const { fillClass, contentTone, defaultIcon } = TONES[tone];
   useAnnouncement(title === undefined ? message : `${title}. ${message}`);
+  const { isStacked } = useLayout();
+  const actionButton = action && (
+    <Pressable
+      role="button"
+      onPress={() => {
+        action.onPress();
+      }}
+      className={clsx(
+        'min-h-11 min-w-11 justify-center active:opacity-60',
+        isStacked ? 'self-start' : 'max-w-[40%] items-center',
+      )}
+    >
+      <Text weight="bold" tone={contentTone} className="underline">
+        {action.label}
+      </Text>
+    </Pressable>
+  );
   return (
     <View
       role="alert"
@@ -57,20 +75,9 @@ export const Banner = ({
         <Text variant="caption" weight={title === undefined ? 'semibold' : 'medium'} tone={contentTone}>
           {message}
         </Text>
+        {isStacked && actionButton}
       </View>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={() => {
-            action.onPress();
-          }}
-          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center active:opacity-60"
-        >
-          <Text weight="bold" tone={contentTone} className="underline">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      {!isStacked && actionButton}
     </View>
   );
 };

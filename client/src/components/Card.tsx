@@ -2,22 +2,41 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-const CARD_CLASS = 'rounded-card border border-border bg-surface p-4';
+const VARIANT_CLASSES = {
+  regular: 'border-border bg-surface p-4',
+  dense: 'border-border bg-surface p-3',
+  // For a card that opens nothing, in a list of cards that do.
+  inactive: 'border-dashed border-border-strong p-4',
+} as const;
 
-type CardProps = { children: ReactNode; onPress?: () => void; label?: string; className?: string };
+type CardProps = {
+  children: ReactNode;
+  variant?: keyof typeof VARIANT_CLASSES;
+  onPress?: () => void;
+  label?: string;
+  className?: string;
+};
 
-export const Card = ({ children, onPress, label, className }: CardProps): ReactElement =>
-  onPress ? (
+export const Card = ({
+  children,
+  variant = 'regular',
+  onPress,
+  label,
+  className,
+}: CardProps): ReactElement => {
+  const cardClass = clsx('rounded-card border', VARIANT_CLASSES[variant], className);
+  return onPress ? (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => {
         onPress();
       }}
-      className={clsx(CARD_CLASS, 'active:bg-fill', className)}
+      className={clsx(cardClass, 'active:bg-fill')}
     >
       {children}
     </Pressable>
   ) : (
-    <View className={clsx(CARD_CLASS, className)}>{children}</View>
+    <View className={cardClass}>{children}</View>
   );
+};

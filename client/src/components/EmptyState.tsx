@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonAction } from './Button';
 import { IconCircle } from './IconCircle';
-import { Text } from './Text';
+import { ScreenIntro } from './ScreenIntro';
 
 type EmptyStateProps = {
   title: string;
@@ -23,18 +23,11 @@ export const EmptyState = ({
   children,
 }: EmptyStateProps): ReactElement => (
   <View className="grow items-center justify-center gap-5 px-6 py-8">
-    {icon && <IconCircle icon={icon} tone="accent" size="large" />}
-    {artwork}
-    <View className="max-w-xs gap-1.5">
-      <Text role="heading" variant="heading" className="text-center">
-        {title}
-      </Text>
-      {message !== undefined && (
-        <Text tone="muted" className="text-center">
-          {message}
-        </Text>
-      )}
-    </View>
+    <ScreenIntro
+      artwork={icon ? <IconCircle icon={icon} tone="accent" size="large" /> : artwork}
+      title={title}
+      message={message}
+    />
     {action && <Button {...action} className="min-w-44" />}
     {children}
   </View>

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useThemeColors } from '../theme/colors';
+import { useLayout } from '../theme/useLayout';
 import { Icon } from './Icon';
 import { ROW_CLASS, RowContent, type RowContentProps } from './RowContent';
 import { Text } from './Text';
@@ -31,16 +32,18 @@ export const ListRow = ({
   ...contentProps
 }: ListRowProps): ReactElement => {
   const colors = useThemeColors();
+  const { isStacked } = useLayout();
   const isNavigationRow =
     Boolean(onPress) && !trailing && isSelected === undefined && !contentProps.isDestructive;
+  const valueText = value !== undefined && (
+    <Text tone="muted" className={isStacked ? 'text-left' : 'max-w-[50%] text-right'}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value !== undefined && (
-        <Text tone="muted" className="max-w-[50%] text-right">
-          {value}
-        </Text>
-      )}
+      <RowContent {...contentProps}>{isStacked && valueText}</RowContent>
+      {!isStacked && valueText}
       {isLoading && <ActivityIndicator color={colors.muted} />}
       {isSelected && <Icon icon={Check} color="accent" />}
       {!isLoading && (hasChevron ?? isNavigationRow) && <Icon icon={ChevronRight} size={18} color="muted" />}

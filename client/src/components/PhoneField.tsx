@@ -5,6 +5,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard, Pressable } from 'react-native';
 import { getCountry } from './countries';
 import { CountryList } from './CountryList';
+import { FontScaleLimit } from './FontScaleLimit';
 import type { FormFieldProps } from './FormTextField';
 import { Icon } from './Icon';
 import {
@@ -46,33 +47,36 @@ export const PhoneField = <Values extends FieldValues, Output>({
 
   return (
     <>
-      <TextField
-        autoComplete="off"
-        {...fieldProps}
-        ref={ref}
-        keyboardType="phone-pad"
-        value={entry.text}
-        onChangeText={(text) => {
-          updateEntry(editPhoneEntry(entry, text));
-        }}
-        onBlur={onBlur}
-        error={fieldState.error?.message}
-        leading={
-          <Pressable
-            role="button"
-            aria-label={`Country: ${country.name}, ${country.callingCode}`}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsPickerOpen(true);
-            }}
-            className="min-h-11 flex-row items-center gap-1.5 border-r border-border-strong pr-2.5 active:opacity-60"
-          >
-            <Text variant="subheading">{country.flag}</Text>
-            {!hasInternationalPrefix(entry.text) && <Text weight="bold">{country.callingCode}</Text>}
-            <Icon icon={ChevronDown} size={16} color="muted" />
-          </Pressable>
-        }
-      />
+      {/* A whole number must fit beside its country. */}
+      <FontScaleLimit>
+        <TextField
+          autoComplete="off"
+          {...fieldProps}
+          ref={ref}
+          keyboardType="phone-pad"
+          value={entry.text}
+          onChangeText={(text) => {
+            updateEntry(editPhoneEntry(entry, text));
+          }}
+          onBlur={onBlur}
+          error={fieldState.error?.message}
+          leading={
+            <Pressable
+              role="button"
+              aria-label={`Country: ${country.name}, ${country.callingCode}`}
+              onPress={() => {
+                Keyboard.dismiss();
+                setIsPickerOpen(true);
+              }}
+              className="min-h-11 flex-row items-center gap-1.5 border-r border-border-strong pr-2.5 active:opacity-60"
+            >
+              <Text variant="subheading">{country.flag}</Text>
+              {!hasInternationalPrefix(entry.text) && <Text weight="bold">{country.callingCode}</Text>}
+              <Icon icon={ChevronDown} size={16} color="muted" />
+            </Pressable>
+          }
+        />
+      </FontScaleLimit>
       <Sheet
         title="Choose a country"
         isFullHeight

@@ -2,6 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../format/count';
+import { useLayout } from '../theme/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -18,10 +19,12 @@ export const RatingLabel = ({
   hasCount = false,
   variant = 'caption',
 }: RatingLabelProps): ReactElement => {
+  const { isCompact } = useLayout();
   const isRated = ratingCount > 0;
   const ratingText = hasCount
     ? `${ratingAvg.toFixed(1)} · ${formatCount(ratingCount, 'rating')}`
     : ratingAvg.toFixed(1);
+  const visibleText = hasCount && isCompact ? `${ratingAvg.toFixed(1)} (${ratingCount})` : ratingText;
   return (
     <View
       accessible
@@ -29,8 +32,8 @@ export const RatingLabel = ({
       className="shrink flex-row items-center gap-1"
     >
       <Icon icon={Star} size={14} color="star" isFilled={isRated} />
-      <Text variant={variant} tone="muted" className="shrink">
-        {isRated ? ratingText : 'New'}
+      <Text variant={variant} tone="muted" numberOfLines={1} className="shrink">
+        {isRated ? visibleText : 'New'}
       </Text>
     </View>
   );

@@ -14,14 +14,15 @@ export type RowContentProps = {
   isDestructive?: boolean;
 };
 
-/** The icon and text that `ListRow` and `SwitchRow` share. */
+/** The icon and text that `ListRow` and `SwitchRow` share. `children` follow the text. */
 export const RowContent = ({
   title,
   subtitle,
   icon,
   leading,
   isDestructive = false,
-}: RowContentProps): ReactElement => (
+  children,
+}: RowContentProps & { children?: ReactNode }): ReactElement => (
   <>
     {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'muted'} />}
     {leading}
@@ -32,6 +33,7 @@ export const RowContent = ({
           {subtitle}
         </Text>
       )}
+      {children}
     </View>
   </>
 );

@@ -7,6 +7,8 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Divider } from './Divider';
+import { FontScaleLimit } from './FontScaleLimit';
 import { ScreenHeader } from './ScreenHeader';
 import { Text } from './Text';
 
@@ -41,18 +43,22 @@ export const Screen = ({
 }: ScreenProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
   const bottomInset = header === 'tab' ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
 
   const footerView = footer ? (
     <View className="bg-background" style={{ paddingBottom: bottomInset }}>
+      {isOverflowing && <Divider className="absolute inset-x-0 top-0" />}
       <View
         className="gap-2 px-5 py-3"
         onLayout={(event) => {
           setFooterHeight(event.nativeEvent.layout.height);
         }}
       >
-        {footer}
+        <FontScaleLimit>{footer}</FontScaleLimit>
       </View>
     </View>
   ) : null;
@@ -78,6 +84,12 @@ export const Screen = ({
             bottomOffset={footerHeight + CARET_CLEARANCE_POINTS}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onLayout={(event) => {
+              setViewportHeight(event.nativeEvent.layout.height);
+            }}
+            onContentSizeChange={(_width, height) => {
+              setContentHeight(height);
+            }}
             contentContainerStyle={{ flexGrow: 1, paddingBottom: contentBottomInset }}
           >
             <View className={clsx('grow px-5 pb-6 pt-2', contentClassName)}>{children}</View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Text } from './Text';
 
 const FILL_DURATION_MS = 500;
@@ -48,13 +49,15 @@ export const SegmentedProgress = ({
         <View key={index} className="flex-1 gap-1.5">
           <Segment fillRatio={Math.min(Math.max(progress - index, 0), 1)} />
           {captions && (
-            <Text
-              variant="caption"
-              weight={index === activeIndex ? 'bold' : 'medium'}
-              tone={index === activeIndex ? 'accent' : 'muted'}
-            >
-              {captions[index]}
-            </Text>
+            <FontScaleLimit>
+              <Text
+                variant="caption"
+                weight={index === activeIndex ? 'bold' : 'medium'}
+                tone={index === activeIndex ? 'accent' : 'muted'}
+              >
+                {captions[index]}
+              </Text>
+            </FontScaleLimit>
           )}
         </View>
       ))}

@@ -7,7 +7,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_SHADOW } from '../theme/shadows';
 import { confirmDiscard } from './dialogStore';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -80,7 +82,7 @@ export const Sheet = ({
           <View
             aria-label={title}
             className={clsx('shrink rounded-t-sheet bg-background', isFullHeight && 'grow')}
-            style={{ paddingBottom: insets.bottom }}
+            style={{ ...FLOATING_SHADOW, paddingBottom: insets.bottom }}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="pb-2 pl-5 pr-3 pt-2">
@@ -101,10 +103,14 @@ export const Sheet = ({
                 keyboardShouldPersistTaps="handled"
                 contentContainerClassName="gap-4 px-5 pb-4"
               >
-                {children}
+                <FontScaleLimit area="content">{children}</FontScaleLimit>
               </ScrollView>
             )}
-            {footer ? <View className="gap-2 px-5 pb-3">{footer}</View> : null}
+            {footer ? (
+              <View className="gap-2 px-5 pb-3">
+                <FontScaleLimit>{footer}</FontScaleLimit>
+              </View>
+            ) : null}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useMaxFontScale } from './FontScaleLimit';
 
 const WEIGHT_CLASSES = {
   medium: 'font-medium',
@@ -52,9 +53,10 @@ export const Text = ({
   ...textProps
 }: TextProps): ReactElement => {
   const { sizeClass, weight: defaultWeight, maxScale } = VARIANTS[variant];
+  const maxFontScale = Math.min(maxScale, useMaxFontScale());
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxFontScale}
       className={clsx(sizeClass, WEIGHT_CLASSES[weight ?? defaultWeight], TONE_CLASSES[tone], className)}
       // NativeWind appends to a style array in place, so a memoized one would keep an earlier `tone`.
       style={isTabular ? { fontVariant: ['tabular-nums'], ...StyleSheet.flatten(style) } : style}

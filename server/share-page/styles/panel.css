@@ -91,10 +91,9 @@ h1 {
 }
 
 .driver-name {
-  display: -webkit-box;
   overflow: hidden;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
+  text-overflow: ellipsis;
+  white-space: nowrap;
   font-size: 1.0625rem;
   font-weight: 700;
   line-height: 1.25;

@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -40,9 +41,11 @@ export const ConnectionBannerFrame = ({ children }: { children: ReactNode }): Re
         >
           <View className="flex-row items-center justify-center gap-2 px-5 py-2">
             <Icon icon={banner.icon} size={16} color="warning" />
-            <Text variant="caption" weight="bold" tone="warning" className="shrink">
-              {banner.message}
-            </Text>
+            <FontScaleLimit>
+              <Text variant="caption" weight="bold" tone="warning" className="shrink">
+                {banner.message}
+              </Text>
+            </FontScaleLimit>
           </View>
         </View>
       )}

@@ -12,6 +12,7 @@ import { CenterPin } from './components/CenterPin';
 import { SearchPulse } from './components/SearchPulse';
 import { frameTarget, type ViewportSize } from './core/camera';
 import { CameraRequestContext, type CameraRequest } from './hooks/useCameraRequest';
+import { MapScaleContext } from './hooks/useMapScale';
 
 const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 
@@ -84,18 +85,20 @@ export const MapCanvas = ({
   return (
     <View testID="map-canvas" className="flex-1 overflow-hidden bg-map-land" onLayout={handleLayout}>
       <CameraRequestContext value={setRequest}>
-        <Surface
-          bounds={camera?.bounds ?? null}
-          padding={padding ?? NO_PADDING}
-          colorScheme={colorScheme}
-          isInteractive={isInteractive}
-          isMotionReduced={isMotionReduced}
-          onPress={onPress}
-          onGesture={handleGesture}
-          onIdle={handleIdle}
-        >
-          {children}
-        </Surface>
+        <MapScaleContext value={camera?.kmPerPoint ?? null}>
+          <Surface
+            bounds={camera?.bounds ?? null}
+            padding={padding ?? NO_PADDING}
+            colorScheme={colorScheme}
+            isInteractive={isInteractive}
+            isMotionReduced={isMotionReduced}
+            onPress={onPress}
+            onGesture={handleGesture}
+            onIdle={handleIdle}
+          >
+            {children}
+          </Surface>
+        </MapScaleContext>
       </CameraRequestContext>
       {padding && (
         <>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { MapCard } from './components/MapCard';
 import { MapSheet } from './components/MapSheet';
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
@@ -45,12 +46,12 @@ export const MapScreen = ({
     screenHeight - topHeight - MIN_VIEWPORT_HEIGHT,
   );
   const panelProps = {
-    footer,
+    footer: footer && <FontScaleLimit>{footer}</FontScaleLimit>,
     maxHeight: maxPanelHeight,
     bottomInset: isAboveTabBar ? (footer ? MIN_BOTTOM_INSET : 0) : Math.max(insets.bottom, MIN_BOTTOM_INSET),
     onHeightChange: setPanelHeight,
   };
-  const paddingTop = Math.max(0, screenHeight - maxPanelHeight - MIN_VIEWPORT_HEIGHT);
+  const maxPaddingTop = Math.max(0, screenHeight - (panelHeight ?? 0) - MIN_VIEWPORT_HEIGHT);
 
   return (
     <View
@@ -62,7 +63,9 @@ export const MapScreen = ({
     >
       <MapCanvas
         {...canvasProps}
-        padding={panelHeight === null ? null : { top: paddingTop, bottom: panelHeight }}
+        padding={
+          panelHeight === null ? null : { top: Math.min(topHeight, maxPaddingTop), bottom: panelHeight }
+        }
       >
         {layers}
       </MapCanvas>
@@ -74,7 +77,7 @@ export const MapScreen = ({
         }}
       >
         <View pointerEvents="none" style={{ height: insets.top }} />
-        {top}
+        <FontScaleLimit>{top}</FontScaleLimit>
       </View>
       {panel === 'sheet' ? (
         <MapSheet {...panelProps} contentKey={canvasProps.cameraKey}>

@@ -2,6 +2,7 @@ import { getFirstName, type Ride } from '@sameway/contracts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { getRideHeadline } from '../liveRide/core/rideStage';
@@ -27,12 +28,14 @@ const RideBar = ({ title, detail, onPress }: RideBarProps): ReactElement => (
     className="min-h-12 flex-row items-center gap-3 bg-guidance px-5 py-2 active:opacity-80"
   >
     <View className="h-2.5 w-2.5 rounded-full bg-primary" />
-    <Text variant="caption" tone="white" numberOfLines={1} className="flex-1">
-      <Text variant="caption" tone="white" weight="bold">
-        {title}
+    <FontScaleLimit>
+      <Text variant="caption" tone="white" numberOfLines={1} className="flex-1">
+        <Text variant="caption" tone="white" weight="bold">
+          {title}
+        </Text>
+        {` · ${detail}`}
       </Text>
-      {` · ${detail}`}
-    </Text>
+    </FontScaleLimit>
     <Icon icon={ChevronRight} size={18} color="white" />
   </Pressable>
 );

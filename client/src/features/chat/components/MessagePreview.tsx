@@ -9,6 +9,7 @@ import { showToast } from '../../../components/toastStore';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useRuntime } from '../../../runtime/runtimeContext';
 import { FLOATING_SHADOW } from '../../../theme/shadows';
+import { useLayout } from '../../../theme/useLayout';
 import { useConnectionStatus } from '../../connectivity/connectivityHooks';
 import { openRideChat } from '../../navigation/navigationActions';
 import { getCounterpart, isChatRide, type ChatRide } from '../core/chatRide';
@@ -26,6 +27,7 @@ const PreviewCard = ({ ride, message, onDismiss }: PreviewCardProps): ReactEleme
   const sendMessage = useSendMessage(ride);
   const isOnline = useConnectionStatus() === 'online';
   const { displayName, photoUrl } = getCounterpart(ride);
+  const { isCompact } = useLayout();
   const description = `Message from ${displayName}: ${message.text}`;
   useAnnouncement(description);
 
@@ -39,7 +41,11 @@ const PreviewCard = ({ ride, message, onDismiss }: PreviewCardProps): ReactEleme
   return (
     <View
       className="gap-2.5 rounded-card border border-border bg-background"
-      style={{ ...FLOATING_SHADOW, padding: CARD_PADDING_POINTS }}
+      style={{
+        ...FLOATING_SHADOW,
+        paddingHorizontal: CARD_PADDING_POINTS,
+        paddingVertical: isCompact ? 0 : CARD_PADDING_POINTS,
+      }}
     >
       <View className="flex-row items-center">
         <Pressable
@@ -48,26 +54,28 @@ const PreviewCard = ({ ride, message, onDismiss }: PreviewCardProps): ReactEleme
           onPress={() => openRideChat(ride.id)}
           className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"
         >
-          <Avatar name={displayName} photoUrl={photoUrl} size={44} />
+          <Avatar name={displayName} photoUrl={photoUrl} size={isCompact ? 28 : 44} />
           <View className="flex-1">
-            <Text variant="caption" weight="bold" tone="accent" numberOfLines={1}>
-              {displayName}
-            </Text>
-            <Text weight="semibold" numberOfLines={2}>
+            {!isCompact && (
+              <Text variant="caption" weight="bold" tone="accent" numberOfLines={1}>
+                {displayName}
+              </Text>
+            )}
+            <Text weight="semibold" numberOfLines={isCompact ? 1 : 2}>
               {message.text}
             </Text>
           </View>
         </Pressable>
         <IconButton icon={X} label="Dismiss message" color="muted" onPress={onDismiss} />
       </View>
-      {ride.viewerRole === 'driver' && (
+      {ride.viewerRole === 'driver' && !isCompact && (
         <QuickReplies ride={ride} onSelect={sendReply} parentPadding={CARD_PADDING_POINTS} />
       )}
     </View>
   );
 };
 
-/** A card for the newest unread message, to float over the map. */
+/** A card for the newest unread message, to float over the map. It is one line in a compact layout. */
 export const MessagePreview = ({ ride }: { ride: Ride }): ReactElement | null => {
   const message = useUnreadMessages(ride).at(-1);
   const isScreenVisible = useIsScreenVisible();

@@ -2,6 +2,7 @@ import type { Ride } from '@sameway/contracts';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import { listQuickReplies } from '../core/quickReplies';
 
 type QuickRepliesProps = {
@@ -19,8 +20,10 @@ export const QuickReplies = ({ ride, onSelect, parentPadding }: QuickRepliesProp
     style={{ flexGrow: 0, marginHorizontal: -parentPadding }}
     contentContainerStyle={{ gap: 8, paddingHorizontal: parentPadding }}
   >
-    {listQuickReplies(ride).map((text) => (
-      <Chip key={text} label={text} onPress={() => onSelect(text)} />
-    ))}
+    <FontScaleLimit>
+      {listQuickReplies(ride).map((text) => (
+        <Chip key={text} label={text} onPress={() => onSelect(text)} />
+      ))}
+    </FontScaleLimit>
   </ScrollView>
 );

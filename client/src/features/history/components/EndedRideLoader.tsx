@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { ListRowsSkeleton } from '../../../components/ListRowsSkeleton';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
 import { getErrorMessage, hasErrorCode } from '../../connectivity/errorMessages';
@@ -12,12 +13,14 @@ import { goBack } from '../../navigation/navigationActions';
 import { useRide } from '../../ride/rideQueries';
 
 const RideSkeleton = (): ReactElement => (
-  <View accessible role="progressbar" aria-label="Loading the ride" className="gap-4">
+  <View className="gap-4">
     <Skeleton height={208} radius={24} />
-    <Skeleton width="60%" height={24} />
-    <Skeleton width="35%" />
-    <Skeleton height={112} radius={24} />
-    <Skeleton height={144} radius={24} />
+    <View className="flex-row justify-between px-1">
+      <Skeleton width="40%" height={24} />
+      <Skeleton width="22%" height={24} />
+    </View>
+    <Skeleton width="55%" height={12} className="-mt-1 px-1" />
+    <ListRowsSkeleton label="Loading the ride" rowCount={4} />
   </View>
 );
 

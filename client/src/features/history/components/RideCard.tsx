@@ -12,6 +12,7 @@ import { VehicleArtwork } from '../../../components/VehicleArtwork';
 import { formatCount } from '../../../format/count';
 import { formatTime } from '../../../format/time';
 import { VEHICLE_CLASS_NAMES } from '../../../format/vehicle';
+import { useLayout } from '../../../theme/useLayout';
 import { openRide } from '../../navigation/navigationActions';
 import { PAYMENT_STATUSES } from '../../payments/core/paymentWording';
 import { formatRideAmount, getCancellationNote, getStatusLabel, isRideReadable } from '../core/rideOutcome';
@@ -67,14 +68,26 @@ export const RideCard = ({ ride, currentRole }: RideCardProps): ReactElement => 
   const { payment } = ride;
   const unpaidStatus = payment && payment.status !== 'paid' ? PAYMENT_STATUSES[payment.status] : null;
   const roleText = ride.viewerRole === currentRole ? '' : ` · As ${ride.viewerRole}`;
+  const isReadable = isRideReadable(ride);
+  const { isCompact, isStacked } = useLayout();
 
   return (
-    <Card onPress={isRideReadable(ride) ? () => openRideFromHistory(ride) : undefined} className="gap-3">
+    <Card
+      variant={isReadable ? 'regular' : 'inactive'}
+      onPress={isReadable ? () => openRideFromHistory(ride) : undefined}
+      className="gap-3"
+    >
       <View className="flex-row items-center gap-2.5">
-        <VehicleArtwork vehicleClass={ride.class} width={52} isGreyed={ride.status === 'expired'} />
+        {!isStacked && (
+          <VehicleArtwork
+            vehicleClass={ride.class}
+            width={isCompact ? 44 : 52}
+            isGreyed={!isReadable || ride.status === 'expired'}
+          />
+        )}
         <View className="flex-1 gap-1">
-          <View className="min-h-6 flex-row items-center gap-1.5">
-            <Text weight="bold" className="flex-1">
+          <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-1.5">
+            <Text weight="bold" tone={isReadable ? 'foreground' : 'muted'} className="shrink">
               {formatTime(ride.requestedAt)} · {VEHICLE_CLASS_NAMES[ride.class]}
               {roleText}
             </Text>

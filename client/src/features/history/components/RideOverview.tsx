@@ -25,14 +25,14 @@ export const RideOverview = ({ ride }: { ride: Ride }): ReactElement => {
     <View className="gap-4">
       <RouteMap ride={ride} />
       <View className="gap-1 px-1">
-        <View className="flex-row gap-3">
-          <Text role="heading" variant="heading" className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text role="heading" variant="heading" className="shrink">
             {formatDayHeading(ride.requestedAt, ride.serverTime)}
           </Text>
           <Text variant="heading">{formatRideAmount(ride)}</Text>
         </View>
-        <View className="flex-row items-center gap-3">
-          <Text variant="caption" tone="muted" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="caption" tone="muted" className="shrink">
             {subtitleParts.filter(Boolean).join(' · ')}
           </Text>
           <Pill {...getStatusLabel(ride)} />

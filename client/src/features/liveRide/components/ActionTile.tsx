@@ -8,8 +8,6 @@ import { Text, type TextTone } from '../../../components/Text';
 import { useThemeColors } from '../../../theme/colors';
 
 const FILL_CLASSES = { foreground: 'bg-fill', accent: 'bg-accent-fill', danger: 'bg-danger-fill' } as const;
-// Three tiles share a row, and a larger label would break inside a word.
-const MAX_FONT_SCALE = 1.5;
 
 type ActionTileProps = {
   icon: LucideIcon;
@@ -48,13 +46,7 @@ export const ActionTile = ({
         {isLoading ? <ActivityIndicator color={colors[tone]} /> : <Icon icon={icon} size={22} color={tone} />}
         <CountBadge count={badgeCount} />
       </View>
-      <Text
-        variant="caption"
-        weight="bold"
-        tone={tone}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        className="text-center"
-      >
+      <Text variant="caption" weight="bold" tone={tone} className="text-center">
         {label}
       </Text>
     </Pressable>

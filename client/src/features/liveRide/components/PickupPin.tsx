@@ -27,7 +27,7 @@ export const PickupPin = ({ ride }: { ride: Ride }): ReactElement | null => {
       aria-label={`Your PIN is ${digits.join(' ')}. Tell ${driverName} to start the ride.`}
       className="flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-control bg-accent-fill py-2 pl-4 pr-2"
     >
-      <View className="min-w-20 flex-1">
+      <View className="grow">
         <Text weight="bold" tone="accent">
           Your PIN
         </Text>

@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatDistance } from '../../../format/distance';
 import { formatTime } from '../../../format/time';
+import { useLayout } from '../../../theme/useLayout';
 import { useServerNow } from '../../connectivity/useServerNow';
 import { getDriverSignal } from '../core/driverSignal';
 import { getRideHeadline, getStageProgress, STAGE_COUNT } from '../core/rideStage';
@@ -32,15 +33,21 @@ export const RideStatusHeader = ({ ride }: { ride: Ride }): ReactElement => {
   const { status, arrivedAt, pickup } = ride;
   const { progress, remainingMin, remainingKm } = useRouteProgress(ride);
   const isUnreachable = useRideRule(ride, getDriverSignal) === 'unreachable';
+  const { isCompact } = useLayout();
   const headline = getRideHeadline(ride);
   useAnnouncement(headline);
   const hasEstimate = status !== 'arrived' && !isUnreachable && remainingMin !== null && remainingKm !== null;
 
   return (
-    <View className="gap-3.5">
+    <View className={isCompact ? 'gap-2.5' : 'gap-3.5'}>
       <View className="flex-row items-start gap-3">
         <View className="min-h-14 flex-1 justify-center">
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={isCompact ? 'subheading' : 'heading'}
+            weight="extrabold"
+            numberOfLines={2}
+          >
             {headline}
           </Text>
           {status !== 'in_progress' && (

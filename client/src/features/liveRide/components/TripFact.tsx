@@ -3,11 +3,9 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 
 export const TripFact = ({ label, value }: { label: string; value: string }): ReactElement => (
-  <View accessible className="flex-row justify-between gap-3">
-    <Text tone="muted" className="shrink">
-      {label}
-    </Text>
-    <Text weight="bold" className="max-w-[60%] text-right">
+  <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+    <Text tone="muted">{label}</Text>
+    <Text weight="bold" className="shrink">
       {value}
     </Text>
   </View>

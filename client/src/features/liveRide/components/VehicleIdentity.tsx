@@ -4,11 +4,21 @@ import { View } from 'react-native';
 import { Plate } from '../../../components/Plate';
 import { Text } from '../../../components/Text';
 import { formatVehicle } from '../../../format/vehicle';
+import { useLayout } from '../../../theme/useLayout';
 
-/** The plate moves to its own line before it would have to break. */
-export const VehicleIdentity = ({ vehicle }: { vehicle: RideVehicle }): ReactElement => (
-  <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
-    <Text className="min-w-20 flex-1">{formatVehicle(vehicle)}</Text>
-    <Plate plate={vehicle.plate} />
-  </View>
-);
+/** When both do not fit on a line, the plate moves above the description. */
+export const VehicleIdentity = ({ vehicle }: { vehicle: RideVehicle }): ReactElement => {
+  const { isCompact, isStacked } = useLayout();
+  return (
+    <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2 gap-y-1">
+      <Text
+        variant={isCompact ? 'caption' : 'body'}
+        numberOfLines={isCompact && !isStacked ? 1 : 2}
+        className="shrink"
+      >
+        {formatVehicle(vehicle)}
+      </Text>
+      <Plate plate={vehicle.plate} />
+    </View>
+  );
+};

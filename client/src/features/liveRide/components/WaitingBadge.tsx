@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import { Text } from '../../../components/Text';
 import { formatElapsedTime } from '../../../format/duration';
 import { useServerNow } from '../../connectivity/useServerNow';
@@ -16,12 +17,14 @@ export const WaitingBadge = ({ arrivedAt }: { arrivedAt: string }): ReactElement
       aria-label={`Waiting for ${elapsedText}`}
       className="min-h-14 items-center justify-center rounded-control bg-accent-fill px-3 py-1"
     >
-      <Text variant="heading" tone="accent" isTabular>
-        {elapsedText}
-      </Text>
-      <Text variant="micro" weight="semibold" tone="accent" className="-mt-1">
-        waiting
-      </Text>
+      <FontScaleLimit>
+        <Text variant="heading" tone="accent" isTabular>
+          {elapsedText}
+        </Text>
+        <Text variant="micro" weight="semibold" tone="accent" className="-mt-1">
+          waiting
+        </Text>
+      </FontScaleLimit>
     </View>
   );
 };

@@ -5,13 +5,17 @@ export const STAGE_COUNT = 3;
 
 // A stage that has just begun is visibly under way.
 const MIN_STAGE_FRACTION = 0.08;
+// A longer name would push the status out of the headline.
+const MAX_HEADLINE_NAME_LENGTH = 12;
 
 export const getDriverName = ({ driver }: Pick<Ride, 'driver'>): string =>
   driver ? getFirstName(driver.displayName) : 'Your driver';
 
 export const getRideHeadline = (ride: Ride): string => {
   if (ride.status === 'in_progress') return `Heading to ${ride.dropoff.label}`;
-  return `${getDriverName(ride)} ${ride.status === 'arrived' ? 'has arrived' : 'is on the way'}`;
+  const name = getDriverName(ride);
+  const subject = name.length > MAX_HEADLINE_NAME_LENGTH ? 'Your driver' : name;
+  return `${subject} ${ride.status === 'arrived' ? 'has arrived' : 'is on the way'}`;
 };
 
 /** From 0 to `STAGE_COUNT`. */

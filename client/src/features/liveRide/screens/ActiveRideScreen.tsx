@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
+import { useLayout } from '../../../theme/useLayout';
 import { MessagePreview } from '../../chat/components/MessagePreview';
 import { LocationBanner } from '../../location/components/LocationBanner';
 import { MapScreen } from '../../map/MapScreen';
@@ -25,6 +26,7 @@ import { useScreenAwake } from '../hooks/useScreenAwake';
 export const ActiveRideScreen = ({ ride }: { ride: Ride }): ReactElement => {
   const [openSheet, setOpenSheet] = useState<'emergency' | 'details' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const { isCompact } = useLayout();
   useScreenAwake();
 
   return (
@@ -37,30 +39,30 @@ export const ActiveRideScreen = ({ ride }: { ride: Ride }): ReactElement => {
             <MapTopRow
               start={<IconButton icon={ArrowLeft} label="Back" variant="floating" onPress={goHome} />}
               end={
-                <Chip
-                  label="Emergency"
-                  icon={Siren}
-                  tone="danger"
-                  isFloating
-                  onPress={() => setOpenSheet('emergency')}
-                />
+                <View className="flex-row gap-2">
+                  <IconButton
+                    icon={ReceiptText}
+                    label="Trip details"
+                    variant="floating"
+                    onPress={() => setOpenSheet('details')}
+                  />
+                  <Chip
+                    label="Emergency"
+                    icon={Siren}
+                    tone="danger"
+                    isFloating
+                    onPress={() => setOpenSheet('emergency')}
+                  />
+                </View>
               }
             />
             <LocationBanner isInRide isFloating />
             <MessagePreview ride={ride} />
           </>
         }
-        floatingButtons={
-          <IconButton
-            icon={ReceiptText}
-            label="Trip details"
-            variant="floating"
-            onPress={() => setOpenSheet('details')}
-          />
-        }
         footer={<RideActions ride={ride} />}
       >
-        <View className="gap-3.5">
+        <View className={isCompact ? 'gap-2' : 'gap-3.5'}>
           <RideStatusHeader ride={ride} />
           <RideNotice ride={ride} />
           <DriverCard ride={ride} />

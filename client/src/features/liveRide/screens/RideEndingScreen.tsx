@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
+import { ScreenIntro } from '../../../components/ScreenIntro';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatMoney } from '../../../format/money';
+import { useLayout } from '../../../theme/useLayout';
 import { goHome } from '../../navigation/navigationActions';
 import { repeatTrip } from '../../request/planningActions';
 import { useAvailability } from '../../ride/rideQueries';
@@ -70,21 +72,17 @@ const Charge = ({ ride: { payment, viewerRole } }: { ride: Ride }): ReactElement
 /** A cancelled ride for either role, or a completed ride that was opened again later. */
 export const RideEndingScreen = ({ ride }: { ride: Ride }): ReactElement => {
   const { title, message } = describeEnding(ride);
+  const { isCompact } = useLayout();
   useAnnouncement(`${title}. ${message}`);
 
   return (
     <Screen header="none" contentClassName="justify-center gap-6" footer={<EndingActions ride={ride} />}>
-      <View className="items-center gap-5 pt-4">
-        <EndingArtwork ride={ride} />
-        <View className="gap-1.5">
-          <Text role="heading" variant="title" className="text-center">
-            {title}
-          </Text>
-          <Text tone="muted" className="text-center">
-            {message}
-          </Text>
-        </View>
-      </View>
+      <ScreenIntro
+        artwork={!isCompact && <EndingArtwork ride={ride} />}
+        title={title}
+        titleVariant="title"
+        message={message}
+      />
       <TripCard ride={ride}>
         <Charge ride={ride} />
       </TripCard>

@@ -3,16 +3,18 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useThemeColors } from '../../../theme/colors';
 
 const SIZE = 48;
+const SMALL_SIZE = 34;
 
-export type CarAppearance = 'default' | 'selected' | 'stale';
+export type CarAppearance = 'default' | 'small' | 'selected' | 'stale';
 
 /** A car seen from above, facing north, in a square that holds it at every rotation. */
 export const CarArtwork = ({ appearance }: { appearance: CarAppearance }): ReactElement => {
   const colors = useThemeColors();
   const isStale = appearance === 'stale';
+  const size = appearance === 'small' ? SMALL_SIZE : SIZE;
 
   return (
-    <Svg width={SIZE} height={SIZE} viewBox="-20 -9 68 68">
+    <Svg width={size} height={size} viewBox="-20 -9 68 68">
       {appearance === 'selected' && (
         <Circle
           cx={14}

@@ -8,6 +8,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatMoney } from '../../../format/money';
+import { useLayout } from '../../../theme/useLayout';
 import { formatPaymentMethod, PAYMENT_STATUSES } from '../core/paymentWording';
 import { PAYMENT_ICONS } from './paymentIcons';
 
@@ -21,18 +22,20 @@ type PaymentRowProps = {
 
 export const PaymentRow = ({ payment, timeText, isFirst, isLast }: PaymentRowProps): ReactElement => {
   const isFee = payment.kind === 'cancellation_fee';
+  const { isStacked } = useLayout();
   return (
     <Pressable
       role="button"
       onPress={() => router.navigate(`/ride/${payment.rideId}/detail`)}
       className={clsx(
-        'flex-row items-center gap-3 border-x border-t border-border bg-surface px-4 py-3 active:bg-fill',
+        'border-x border-t border-border bg-surface px-4 py-3 active:bg-fill',
+        isStacked ? 'gap-1' : 'flex-row items-center gap-3',
         isFirst && 'rounded-t-card',
         isLast && 'rounded-b-card border-b',
       )}
     >
-      <IconCircle icon={isFee ? Ban : PAYMENT_ICONS[payment.method]} />
-      <View className="flex-1 gap-0.5">
+      {!isStacked && <IconCircle icon={isFee ? Ban : PAYMENT_ICONS[payment.method]} />}
+      <View className={clsx('gap-0.5', !isStacked && 'flex-1')}>
         <Text weight="bold" numberOfLines={1}>
           {isFee ? 'Cancellation fee' : payment.dropoffLabel}
         </Text>
@@ -40,7 +43,7 @@ export const PaymentRow = ({ payment, timeText, isFirst, isLast }: PaymentRowPro
           {timeText} · {formatPaymentMethod(payment.method, payment.methodLabel)}
         </Text>
       </View>
-      <View className="items-end gap-1">
+      <View className={clsx('gap-1', isStacked ? 'flex-row items-center justify-between' : 'items-end')}>
         <Text weight="bold">{formatMoney(payment.amount, payment.currency)}</Text>
         <Pill {...PAYMENT_STATUSES[payment.status]} />
       </View>

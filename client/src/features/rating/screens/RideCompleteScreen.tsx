@@ -1,9 +1,10 @@
 import { Redirect } from 'expo-router';
+import StarOff from 'lucide-react-native/icons/star-off';
 import { useState, type ReactElement } from 'react';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
 import { EndedRideLoader } from '../../history/components/EndedRideLoader';
 import { goBack } from '../../navigation/navigationActions';
 import { FareSummary, type CompletedRideProps } from '../components/FareSummary';
@@ -28,9 +29,12 @@ const CompletedRide = ({ ride, payment }: CompletedRideProps): ReactElement => {
           <GivenRating rating={ride.rating} />
         </>
       ) : (
-        <Text tone="muted" className="pt-5 text-center">
-          Rides can be rated for 7 days, so this one is closed.
-        </Text>
+        <Banner
+          icon={StarOff}
+          title="Rating is closed"
+          message="Rides can be rated for 7 days."
+          className="mt-4"
+        />
       )}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatCount } from '../../../format/count';
+import { useLayout } from '../../../theme/useLayout';
 import { useRecentDestinations } from '../../addresses/api/recentDestinationQueries';
 import { AddressOption } from '../../addresses/components/AddressOption';
 import { getAddressKey } from '../../addresses/core/addresses';
@@ -17,7 +18,6 @@ import type { HomeArea } from '../hooks/useHomeArea';
 import { planTrip, planTripTo } from '../planningActions';
 import { ShortcutChips } from './ShortcutChips';
 
-const RECENT_DESTINATION_COUNT = 2;
 const GREETING_INTERVAL_MS = 60_000;
 
 const describeCarCount = (carCount: number): string => {
@@ -31,27 +31,24 @@ export const DestinationPanel = ({ pickup, drivers }: Pick<HomeArea, 'pickup' | 
   const firstName = getFirstName(useCurrentUser().displayName ?? '');
   const hour = new Date(useServerNow(GREETING_INTERVAL_MS)).getHours();
   const { data: recentDestinations = [] } = useRecentDestinations();
+  const { isCompact, isStacked } = useLayout();
 
   return (
     <View className="gap-3">
-      <Text role="heading" variant="heading" numberOfLines={1}>
+      <Text role="heading" variant="heading" numberOfLines={isStacked ? 2 : 1}>
         {getGreeting(hour)}, {firstName}
       </Text>
       <Pressable
         role="button"
         onPress={() => planTrip('dropoff')}
-        className="min-h-14 flex-row items-center gap-2.5 rounded-control bg-fill px-4 py-2 active:bg-border"
+        className="min-h-14 flex-row flex-wrap content-center items-center gap-x-2.5 gap-y-1 rounded-control bg-fill px-4 py-2 active:bg-border"
       >
         <Icon icon={Search} />
         <Text variant="subheading" className="grow">
           Where to?
         </Text>
         {drivers && (
-          <Pill
-            label={describeCarCount(drivers.length)}
-            tone={drivers.length > 0 ? 'accent' : 'warning'}
-            className="shrink"
-          />
+          <Pill label={describeCarCount(drivers.length)} tone={drivers.length > 0 ? 'accent' : 'warning'} />
         )}
       </Pressable>
       {drivers?.length === 0 && (
@@ -61,7 +58,7 @@ export const DestinationPanel = ({ pickup, drivers }: Pick<HomeArea, 'pickup' | 
       )}
       <ShortcutChips pickup={pickup} />
       <View className="-mt-2">
-        {recentDestinations.slice(0, RECENT_DESTINATION_COUNT).map((address) => (
+        {recentDestinations.slice(0, isCompact ? 1 : 2).map((address) => (
           <AddressOption
             key={getAddressKey(address)}
             address={address}

@@ -26,7 +26,7 @@ export const HomePanel = ({ area }: { area: HomeArea }): ReactElement => {
         title="You have a ride"
         message={`It goes to ${activeRide.dropoff.label}. You can request another once it ends.`}
       >
-        <Button label="View ride" onPress={() => openRide(activeRide.id)} />
+        <Button label="View ride" variant="secondary" onPress={() => openRide(activeRide.id)} />
       </PanelNotice>
     );
   }

@@ -2,15 +2,14 @@ import { measureDistanceKm, type Coordinates, type NearbyDriver } from '@sameway
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { IconButton } from '../../../components/IconButton';
+import { PersonRow } from '../../../components/PersonRow';
 import { Pill } from '../../../components/Pill';
-import { RatingLabel } from '../../../components/RatingLabel';
 import { Text } from '../../../components/Text';
-import { VehicleArtwork } from '../../../components/VehicleArtwork';
+import { VehiclePicture } from '../../../components/VehiclePicture';
 import { formatDistance } from '../../../format/distance';
 import { formatVehicle, VEHICLE_CLASS_NAMES, VEHICLE_SEAT_COUNTS } from '../../../format/vehicle';
 import { planTrip } from '../planningActions';
@@ -51,19 +50,13 @@ export const NearbyDriverPanel = ({
         )}
       </PanelHeading>
       <Card className="gap-3">
-        <View className="flex-row items-center gap-3">
-          <Avatar name={driver.firstName} />
-          <View className="flex-1">
-            <Text variant="subheading" numberOfLines={1}>
-              {driver.firstName}
-            </Text>
-            <RatingLabel ratingAvg={driver.ratingAvg} ratingCount={driver.ratingCount} hasCount />
-          </View>
-          <VehicleArtwork vehicleClass={driver.class} colour={driver.colour} />
-        </View>
+        <PersonRow
+          person={{ ...driver, displayName: driver.firstName, photoUrl: null }}
+          trailing={<VehiclePicture vehicle={{ ...driver, photoUrl: null }} />}
+        />
         <Divider />
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <View className="shrink">
             <Text weight="bold">{formatVehicle(driver)}</Text>
             <Text variant="caption" tone="muted">
               {vehicleClassName} · {VEHICLE_SEAT_COUNTS[driver.class]} seats

@@ -42,7 +42,7 @@ export const RequestSettingsRow = ({
       <Pressable
         role="button"
         onPress={onNotePress}
-        className="min-h-11 max-w-[50%] flex-row items-center gap-1.5 active:opacity-60"
+        className="min-h-11 max-w-[60%] flex-row items-center gap-1.5 active:opacity-60"
       >
         <Icon icon={hasNote ? MessageSquareText : PencilLine} size={17} color={noteTone} />
         <Text tone={noteTone} weight={hasNote ? 'bold' : 'medium'} numberOfLines={1} className="shrink">

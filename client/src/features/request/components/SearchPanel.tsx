@@ -2,10 +2,12 @@ import { SEARCH_RADII_KM, SEARCH_TIMEOUT_MS, type Ride } from '@sameway/contract
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import { SegmentedProgress } from '../../../components/SegmentedProgress';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatDuration, formatElapsedTime } from '../../../format/duration';
+import { useLayout } from '../../../theme/useLayout';
 import { useServerNow } from '../../connectivity/useServerNow';
 import { getSearchStepProgress } from '../core/searchSteps';
 import { TripSummary } from './TripSummary';
@@ -19,12 +21,13 @@ export const SearchPanel = ({ ride, waitMin }: { ride: Ride; waitMin: number | n
   const elapsedTime = formatElapsedTime(elapsedMs);
   const radiusLabel = `Searching within ${searchRadiusKm} km`;
   useAnnouncement(radiusLabel);
+  const { isCompact } = useLayout();
 
   return (
-    <View className="gap-4">
+    <View className={isCompact ? 'gap-3' : 'gap-4'}>
       <View className="flex-row items-start gap-3">
         <View className="flex-1">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={isCompact ? 'subheading' : 'heading'} weight="extrabold">
             {isReplacementSearch ? 'Finding another driver' : 'Finding your driver'}
           </Text>
           <Text tone="muted">
@@ -37,9 +40,11 @@ export const SearchPanel = ({ ride, waitMin }: { ride: Ride; waitMin: number | n
           aria-label={`Elapsed time ${elapsedTime}`}
           className="rounded-full bg-fill px-3 py-1"
         >
-          <Text weight="bold" isTabular>
-            {elapsedTime}
-          </Text>
+          <FontScaleLimit>
+            <Text weight="bold" isTabular>
+              {elapsedTime}
+            </Text>
+          </FontScaleLimit>
         </View>
       </View>
       {isReplacementSearch && (

@@ -1,17 +1,19 @@
-import type { Coordinates, QuoteOption, Quote } from '@sameway/contracts';
+import { measureDistanceKm, type Coordinates, type Quote, type QuoteOption } from '@sameway/contracts';
 import type { ReactElement } from 'react';
 import { STOP_NAMES } from '../../../components/StopMarker';
 import { formatDuration } from '../../../format/duration';
 import { formatTime } from '../../../format/time';
 import { useServerNow } from '../../connectivity/useServerNow';
+import { useMapScale } from '../../map/hooks/useMapScale';
 import { useRoutePoints } from '../../map/hooks/useRoutePoints';
 import { MapCamera } from '../../map/layers/MapCamera';
 import { MapStop } from '../../map/layers/MapStop';
-import { NearbyCars } from '../../map/layers/NearbyCars';
+import { OverviewCars } from '../../map/layers/OverviewCars';
 import { RouteLine } from '../../map/layers/RouteLine';
 import { useNearbyDrivers } from '../api/requestQueries';
 
 const CLOCK_INTERVAL_MS = 10_000;
+const MIN_LABEL_SPACING_POINTS = 72;
 
 type TripLayersProps = {
   pickup: Coordinates;
@@ -32,13 +34,18 @@ export const TripLayers = ({ pickup, dropoff, quote, option }: TripLayersProps):
           dropoff: `Arrive ${formatTime(nowMs + (etaMin + quote.durationMin) * 60_000)}`,
         }
       : STOP_NAMES;
+  const kmPerPoint = useMapScale() ?? 0;
+  const hasRoomForBothLabels = measureDistanceKm(pickup, dropoff) >= MIN_LABEL_SPACING_POINTS * kmPerPoint;
 
   return (
     <>
       <MapCamera points={[pickup, dropoff, ...route]} />
       {quote && <RouteLine points={route} />}
-      <NearbyCars drivers={drivers.filter((driver) => driver.class === option?.class)} />
-      <MapStop kind="pickup" position={pickup} label={labels.pickup} />
+      <OverviewCars
+        drivers={drivers.filter((driver) => driver.class === option?.class)}
+        stops={[pickup, dropoff]}
+      />
+      <MapStop kind="pickup" position={pickup} label={hasRoomForBothLabels ? labels.pickup : undefined} />
       <MapStop kind="dropoff" position={dropoff} label={labels.dropoff} />
     </>
   );

@@ -1,4 +1,5 @@
 import type { Ride } from '@sameway/contracts';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -7,13 +8,25 @@ import { Text } from '../../../components/Text';
 import { VehicleArtwork } from '../../../components/VehicleArtwork';
 import { formatFareRange } from '../../../format/money';
 import { VEHICLE_CLASS_NAMES } from '../../../format/vehicle';
+import { useLayout } from '../../../theme/useLayout';
 
 export const TripSummary = ({ ride }: { ride: Ride }): ReactElement => {
   const fareRange = formatFareRange(ride.fareLow, ride.fareHigh, ride.currency);
+  const { isStacked } = useLayout();
   return (
-    <Card className="flex-row items-center gap-3">
-      <StopList pickup={ride.pickup} dropoff={ride.dropoff} isBold numberOfLines={1} className="flex-1" />
-      <View accessible aria-label={`${VEHICLE_CLASS_NAMES[ride.class]}, ${fareRange}`} className="items-end">
+    <Card className={clsx('gap-3', !isStacked && 'flex-row items-center')}>
+      <StopList
+        pickup={ride.pickup}
+        dropoff={ride.dropoff}
+        isBold
+        numberOfLines={1}
+        className={isStacked ? undefined : 'flex-1'}
+      />
+      <View
+        accessible
+        aria-label={`${VEHICLE_CLASS_NAMES[ride.class]}, ${fareRange}`}
+        className={isStacked ? 'flex-row items-center justify-between' : 'items-end'}
+      >
         <VehicleArtwork vehicleClass={ride.class} width={60} />
         <Text weight="extrabold">{fareRange}</Text>
       </View>

@@ -8,7 +8,8 @@ import {
 import Radar from 'lucide-react-native/icons/radar';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { OptionCard } from '../../../components/OptionCard';
 import { Skeleton } from '../../../components/Skeleton';
@@ -19,8 +20,8 @@ import { formatDistance } from '../../../format/distance';
 import { formatDuration } from '../../../format/duration';
 import { formatFareRange } from '../../../format/money';
 import { VEHICLE_CLASS_NAMES, VEHICLE_SEAT_COUNTS } from '../../../format/vehicle';
+import { useLayout } from '../../../theme/useLayout';
 
-const NARROW_WINDOW_WIDTH = 360;
 const WIDER_SEARCH_MESSAGE = `You can still request it. We start within ${SEARCH_RADII_KM[0]} km and widen the search to ${SEARCH_RADII_KM[2]} km.`;
 
 const describeDrivers = ({ driverCount, etaMin }: QuoteOption): string => {
@@ -32,7 +33,7 @@ const describeDrivers = ({ driverCount, etaMin }: QuoteOption): string => {
 type VehicleOptionProps = { option: QuoteOption; currency: string; isSelected: boolean; onPress: () => void };
 
 const VehicleOption = ({ option, currency, isSelected, onPress }: VehicleOptionProps): ReactElement => {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isCompact, isStacked } = useLayout();
   const isGreyed = option.driverCount === 0;
   const isExplained = isGreyed && isSelected;
   const tone = isGreyed ? 'muted' : 'foreground';
@@ -40,6 +41,11 @@ const VehicleOption = ({ option, currency, isSelected, onPress }: VehicleOptionP
   const seatCount = VEHICLE_SEAT_COUNTS[option.class];
   const fareRange = formatFareRange(option.fareLow, option.fareHigh, currency);
   const label = `${name}, ${fareRange}, ${seatCount} seats, ${describeDrivers(option)}`;
+  const fareText = (
+    <Text variant="subheading" tone={tone}>
+      {fareRange}
+    </Text>
+  );
 
   return (
     <OptionCard
@@ -50,7 +56,9 @@ const VehicleOption = ({ option, currency, isSelected, onPress }: VehicleOptionP
       className="-mx-1.5 gap-2 px-3 py-3"
     >
       <View className="flex-row items-center gap-3">
-        <VehicleArtwork vehicleClass={option.class} width={isNarrow ? 52 : 80} isGreyed={isGreyed} />
+        {!isStacked && (
+          <VehicleArtwork vehicleClass={option.class} width={isCompact ? 52 : 80} isGreyed={isGreyed} />
+        )}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center">
             <Text variant="subheading" tone={tone} className="pr-1.5">
@@ -60,14 +68,13 @@ const VehicleOption = ({ option, currency, isSelected, onPress }: VehicleOptionP
             <Text variant="caption" tone="muted" className="grow pl-0.5 pr-2">
               {seatCount}
             </Text>
-            <Text variant="subheading" tone={tone}>
-              {fareRange}
-            </Text>
+            {isCompact && fareText}
           </View>
           <Text variant="caption" tone="muted">
             {describeDrivers(option)}
           </Text>
         </View>
+        {!isCompact && fareText}
       </View>
       {isExplained && (
         <View className="flex-row items-center gap-2.5 px-1">
@@ -107,32 +114,37 @@ export const VehicleOptionList = ({
   quote,
   selectedClass,
   onSelect,
-}: VehicleOptionListProps): ReactElement => (
-  <View className="-mb-1 gap-2">
-    <View className="flex-row flex-wrap items-baseline justify-between">
-      <Text role="heading" variant="heading" className="pr-2">
-        Choose a ride
-      </Text>
-      {quote && (
-        <Text tone="muted">
-          {formatDistance(quote.distanceKm)} · {formatDuration(quote.durationMin)}
+}: VehicleOptionListProps): ReactElement => {
+  const { isCompact } = useLayout();
+  return (
+    <View className="-mb-2.5 gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between">
+        <Text role="heading" variant="heading" className="pr-2">
+          Choose a ride
         </Text>
-      )}
-    </View>
-    {quote ? (
-      <View role="radiogroup" aria-label="Type of car">
-        {quote.options.map((option) => (
-          <VehicleOption
-            key={option.class}
-            option={option}
-            currency={quote.currency}
-            isSelected={option.class === selectedClass}
-            onPress={() => onSelect(option.class)}
-          />
-        ))}
+        {quote && (
+          <Text tone="muted">
+            {formatDistance(quote.distanceKm)} · {formatDuration(quote.durationMin)}
+          </Text>
+        )}
       </View>
-    ) : (
-      <OptionSkeletons />
-    )}
-  </View>
-);
+      {quote ? (
+        <View role="radiogroup" aria-label="Type of car">
+          {quote.options.map((option) => (
+            <VehicleOption
+              key={option.class}
+              option={option}
+              currency={quote.currency}
+              isSelected={option.class === selectedClass}
+              onPress={() => onSelect(option.class)}
+            />
+          ))}
+        </View>
+      ) : (
+        <OptionSkeletons />
+      )}
+      {/* A compact list scrolls, and the sheet then draws this line itself. */}
+      {!isCompact && <Divider />}
+    </View>
+  );
+};

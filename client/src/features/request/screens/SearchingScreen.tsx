@@ -7,7 +7,7 @@ import { VEHICLE_CLASS_NAMES } from '../../../format/vehicle';
 import { useRoutePoints } from '../../map/hooks/useRoutePoints';
 import { MapCamera } from '../../map/layers/MapCamera';
 import { MapStop } from '../../map/layers/MapStop';
-import { NearbyCars } from '../../map/layers/NearbyCars';
+import { OverviewCars } from '../../map/layers/OverviewCars';
 import { RouteLine } from '../../map/layers/RouteLine';
 import { SearchRing } from '../../map/layers/SearchRing';
 import { MapScreen } from '../../map/MapScreen';
@@ -50,7 +50,7 @@ export const SearchingScreen = ({ ride }: { ride: Ride }): ReactElement => {
           ) : (
             <>
               <SearchRing center={ride.pickup} radiusKm={ride.searchRadiusKm} />
-              <NearbyCars drivers={progress?.drivers ?? []} />
+              <OverviewCars drivers={progress?.drivers ?? []} stops={[ride.pickup]} />
             </>
           )}
           <MapStop kind="pickup" position={ride.pickup} />

@@ -12,10 +12,10 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Logo } from '../../../components/Logo';
 import { Screen } from '../../../components/Screen';
+import { ScreenIntro } from '../../../components/ScreenIntro';
 import { useOpenLink } from '../../../components/useOpenLink';
 import { useServices } from '../../../runtime/runtimeContext';
 import { useOperatorLinks } from '../../auth/api/operatorLinkQueries';
-import { ScreenIntro } from '../components/ScreenIntro';
 
 type ExternalLink = { icon: LucideIcon; title: string; subtitle?: string; url: string | null };
 

@@ -8,10 +8,10 @@ import { ErrorState } from '../../../components/ErrorState';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRowsSkeleton } from '../../../components/ListRowsSkeleton';
 import { Screen } from '../../../components/Screen';
+import { ScreenIntro } from '../../../components/ScreenIntro';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { useTrustedContacts } from '../api/trustedContactQueries';
 import { ContactsArtwork } from '../components/ContactsArtwork';
-import { ScreenIntro } from '../components/ScreenIntro';
 import { TrustedContactRow } from '../components/TrustedContactRow';
 import { TrustedContactSheet } from '../components/TrustedContactSheet';
 

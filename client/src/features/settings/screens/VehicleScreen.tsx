@@ -5,6 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
+import { useLayout } from '../../../theme/useLayout';
 import { useActiveRide, useAvailability } from '../../ride/rideQueries';
 import { ClassField } from '../components/vehicle/ClassField';
 import { ColourField } from '../components/vehicle/ColourField';
@@ -25,6 +26,8 @@ export const VehicleScreen = (): ReactElement => {
   const isOnline = useAvailability()?.online === true;
   const { control, focusField, photoUri, setPhoto, submitVehicle, isSaving, failureMessage } =
     useVehicleForm();
+  const { isStacked } = useLayout();
+  const columnClass = isStacked ? 'w-full' : 'flex-1';
 
   const renderNotice = (): ReactElement | null => {
     if (isInRide)
@@ -47,14 +50,14 @@ export const VehicleScreen = (): ReactElement => {
     >
       <VehiclePreview control={control} />
       <ColourField control={control} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <FormTextField
           {...TEXT_FIELD_PROPS}
           control={control}
           name="make"
           label="Make"
           placeholder="e.g. Toyota"
-          className="flex-1"
+          className={columnClass}
           onSubmitEditing={() => focusField('model')}
         />
         <FormTextField
@@ -63,7 +66,7 @@ export const VehicleScreen = (): ReactElement => {
           name="model"
           label="Model"
           placeholder="e.g. Yaris"
-          className="flex-1"
+          className={columnClass}
           onSubmitEditing={() => focusField('plate')}
         />
       </View>

@@ -5,6 +5,7 @@ import { Skeleton } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
 import { useAnnouncement } from '../../../../components/useAnnouncement';
 import { VehicleArtwork } from '../../../../components/VehicleArtwork';
+import { useLayout } from '../../../../theme/useLayout';
 import { useCurrentUser } from '../../../session/sessionHooks';
 import type { DriverStatus } from '../../core/driverStatus';
 import { STATUS_TEXTS } from '../statusTexts';
@@ -13,7 +14,18 @@ import { ListeningBar } from './ListeningBar';
 export const StatusHeader = ({ status }: { status: DriverStatus }): ReactElement => {
   const { vehicle } = useCurrentUser();
   const { title, message, icon } = STATUS_TEXTS[status];
+  const { isStacked } = useLayout();
   useAnnouncement(title);
+  const artwork = icon ? (
+    <IconCircle icon={icon} size="medium" tone={status === 'suspended' ? 'danger' : 'warning'} />
+  ) : (
+    <VehicleArtwork
+      vehicleClass={vehicle?.class ?? 'economy'}
+      colour={vehicle?.colour}
+      isGreyed={vehicle === null}
+      width={88}
+    />
+  );
 
   return (
     <View className="gap-3">
@@ -31,16 +43,7 @@ export const StatusHeader = ({ status }: { status: DriverStatus }): ReactElement
             <Text tone="muted">{message}</Text>
           </View>
         )}
-        {icon ? (
-          <IconCircle icon={icon} size="medium" tone={status === 'suspended' ? 'danger' : 'warning'} />
-        ) : (
-          <VehicleArtwork
-            vehicleClass={vehicle?.class ?? 'economy'}
-            colour={vehicle?.colour}
-            isGreyed={vehicle === null}
-            width={88}
-          />
-        )}
+        {!isStacked && artwork}
       </View>
       {status === 'online' && <ListeningBar />}
     </View>

@@ -5,20 +5,22 @@ import { EtaBadge } from '../../../../components/EtaBadge';
 import { Text } from '../../../../components/Text';
 import { useAnnouncement } from '../../../../components/useAnnouncement';
 import { formatDistance } from '../../../../format/distance';
+import { useLayout } from '../../../../theme/useLayout';
 import { WaitingBadge } from '../../../liveRide/components/WaitingBadge';
 import { useRouteProgress } from '../../../liveRide/hooks/useRouteProgress';
 
 type HeaderRowProps = { title: string; detail: string; badge: ReactElement | null };
 
 const HeaderRow = ({ title, detail, badge }: HeaderRowProps): ReactElement => {
+  const { isCompact, isStacked } = useLayout();
   useAnnouncement(title);
   return (
     <View className="flex-row items-start gap-3">
       <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" numberOfLines={isStacked ? 2 : 1}>
           {title}
         </Text>
-        <Text tone="muted" numberOfLines={3}>
+        <Text tone="muted" numberOfLines={isCompact ? 2 : 3}>
           {detail}
         </Text>
       </View>

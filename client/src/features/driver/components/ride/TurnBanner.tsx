@@ -1,4 +1,5 @@
 import type { Ride } from '@sameway/contracts';
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { formatDistance } from '../../../../format/distance';
 import { FLOATING_SHADOW } from '../../../../theme/shadows';
+import { useLayout } from '../../../../theme/useLayout';
 import { useRouteProgress } from '../../../liveRide/hooks/useRouteProgress';
 import { findUpcomingManeuver } from '../../core/guidance';
 import { MANEUVER_ICONS } from './maneuverIcons';
@@ -42,19 +44,23 @@ const useGuidance = (ride: Ride): Guidance => {
 
 export const TurnBanner = ({ ride }: { ride: Ride }): ReactElement => {
   const { icon, title, instruction } = useGuidance(ride);
+  const { isCompact } = useLayout();
   return (
     <View
       accessible
       testID="turn-banner"
-      className="min-h-20 flex-row items-center gap-4 rounded-card bg-guidance px-5 py-3"
+      className={clsx(
+        'flex-row items-center rounded-card bg-guidance',
+        isCompact ? 'gap-3 px-4 py-2' : 'min-h-20 gap-4 px-5 py-3',
+      )}
       style={FLOATING_SHADOW}
     >
-      <Icon icon={icon} size={38} color="white" />
+      <Icon icon={icon} size={isCompact ? 30 : 38} color="white" />
       <View className="flex-1">
-        <Text variant="title" tone="white" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={isCompact ? 'heading' : 'title'} tone="white" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
-        <Text tone="white" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text tone="white" numberOfLines={2}>
           {instruction}
         </Text>
       </View>

@@ -8,9 +8,11 @@ import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { VehicleArtwork } from '../../../../components/VehicleArtwork';
 import { formatVehicle, VEHICLE_CLASS_NAMES } from '../../../../format/vehicle';
+import { useLayout } from '../../../../theme/useLayout';
 
 export const VehicleCard = ({ vehicle }: { vehicle: Vehicle | null }): ReactElement => {
   const router = useRouter();
+  const { isCompact, isStacked } = useLayout();
   const title = vehicle ? formatVehicle(vehicle) : 'Add your vehicle';
   const subtitle = vehicle
     ? `${VEHICLE_CLASS_NAMES[vehicle.class]} · ${vehicle.plate}`
@@ -21,11 +23,14 @@ export const VehicleCard = ({ vehicle }: { vehicle: Vehicle | null }): ReactElem
       onPress={() => router.navigate('/settings/vehicle')}
       className="mt-3 flex-row items-center gap-3"
     >
-      <VehicleArtwork
-        vehicleClass={vehicle?.class ?? 'economy'}
-        colour={vehicle?.colour}
-        isGreyed={!vehicle}
-      />
+      {!isStacked && (
+        <VehicleArtwork
+          vehicleClass={vehicle?.class ?? 'economy'}
+          colour={vehicle?.colour}
+          isGreyed={!vehicle}
+          width={isCompact ? 52 : 80}
+        />
+      )}
       <View className="flex-1">
         <Text weight="bold" tone={vehicle ? 'foreground' : 'accent'} numberOfLines={2}>
           {title}

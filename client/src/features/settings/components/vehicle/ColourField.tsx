@@ -6,33 +6,40 @@ import { Pressable, View } from 'react-native';
 import { FieldError } from '../../../../components/FieldError';
 import { FieldLabel } from '../../../../components/FieldLabel';
 import { Text } from '../../../../components/Text';
+import { useLayout } from '../../../../theme/useLayout';
 
 type ColourSwatchProps = { name: string; hex: string; isSelected: boolean; onPress: () => void };
 
-const ColourSwatch = ({ name, hex, isSelected, onPress }: ColourSwatchProps): ReactElement => (
-  <Pressable
-    role="radio"
-    aria-label={name}
-    aria-checked={isSelected}
-    onPress={onPress}
-    className="w-[16.66%] items-center pb-1 active:opacity-70"
-  >
-    <View
-      className={clsx('rounded-full border-2 p-[3px]', isSelected ? 'border-primary' : 'border-transparent')}
+const ColourSwatch = ({ name, hex, isSelected, onPress }: ColourSwatchProps): ReactElement => {
+  const { isStacked } = useLayout();
+  return (
+    <Pressable
+      role="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={clsx('items-center pb-1 active:opacity-70', isStacked ? 'w-[33.33%]' : 'w-[16.66%]')}
     >
-      <View className="h-9 w-9 rounded-full border border-border-strong" style={{ backgroundColor: hex }} />
-    </View>
-    <Text
-      variant="micro"
-      weight={isSelected ? 'bold' : 'medium'}
-      tone={isSelected ? 'foreground' : 'muted'}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-    >
-      {name}
-    </Text>
-  </Pressable>
-);
+      <View
+        className={clsx(
+          'rounded-full border-2 p-[3px]',
+          isSelected ? 'border-primary' : 'border-transparent',
+        )}
+      >
+        <View className="h-9 w-9 rounded-full border border-border-strong" style={{ backgroundColor: hex }} />
+      </View>
+      <Text
+        variant="micro"
+        weight={isSelected ? 'bold' : 'medium'}
+        tone={isSelected ? 'foreground' : 'muted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {name}
+      </Text>
+    </Pressable>
+  );
+};
 
 export const ColourField = ({ control }: { control: Control<VehicleInput> }): ReactElement => {
   const {
