@@ -1,13 +1,21 @@
+import { TZDate } from '@date-fns/tz';
 import type { Page } from '@playwright/test';
-import { FREE_CANCELLATION_MS, type Earnings, type PaymentEntry } from '@sameway/contracts';
+import { FREE_CANCELLATION_MS, RATING_WINDOW_MS } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import type { Backend } from '../fixtures/backend';
 import { captureScreen } from '../fixtures/captureScreen';
 import { createRideIn } from '../fixtures/createRideIn';
-import { captureWithText, findText, pressFirstButton, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
+import {
+  AT_ALL_SIZES,
+  captureWithText,
+  findText,
+  pressFirstButton,
+  refuseRoute,
+} from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const DAY_MS = 24 * 3_600_000;
+const HISTORY_PAGE_SIZE = 25;
 const LONG_NAME = 'Maximiliana-Wilhelmina Featherstonehaugh-Cholmondeley Garcia';
 const LONG_CARD_LABEL = 'Company Mastercard for conferences, 8810';
 const LONG_DROPOFF = {
@@ -23,46 +31,28 @@ const captureLoadingState = async (page: Page, label: string, name: string) => {
   await captureScreen(page, name);
 };
 
-const buildPayment = (date: string, index: number, overrides: Partial<PaymentEntry> = {}): PaymentEntry => ({
-  id: crypto.randomUUID(),
-  rideId: crypto.randomUUID(),
-  kind: 'fare',
-  amount: 9 + ((index * 7) % 13),
-  currency: 'EUR',
-  method: index % 3 === 0 ? 'card_label' : 'cash',
-  status: 'paid',
-  createdAt: `${date}T1${index}:20:00.000Z`,
-  paidAt: null,
-  dropoffLabel: index % 2 === 0 ? 'Central Station' : LONG_DROPOFF.label,
-  methodLabel: null,
-  ...overrides,
-});
+/** Paid rides from next Monday to Saturday. The last ride of Tuesday is disputed, and that of Saturday pending. */
+const createBusyWeek = async (backend: Backend) => {
+  const { landmarks } = DEMO_CITY;
+  const dropoffs = [landmarks.centralStation, LONG_DROPOFF, landmarks.foundryPark];
+  const today = TZDate.tz(DEMO_CITY.timeZone);
+  await backend.advanceTime((7 - today.getDay()) * DAY_MS);
+  const driver = await backend.createDriver();
 
-const sumPayments = (payments: PaymentEntry[]) =>
-  [...new Set(payments.map(({ currency }) => currency))].map((currency) => {
-    const entries = payments.filter((payment) => payment.currency === currency);
-    const sumAmounts = (status: string) =>
-      entries.reduce((sum, payment) => sum + (payment.status === status ? payment.amount : 0), 0);
-    const [paid, pending, disputed] = [sumAmounts('paid'), sumAmounts('pending'), sumAmounts('disputed')];
-    return { currency, paid, pending, disputed, rideCount: entries.length };
-  });
-
-/** A week of driving would take minutes to simulate. */
-const buildBusyWeek = (): Earnings => {
-  const extraPaymentsByDayIndex: Record<number, Partial<PaymentEntry>> = {
-    1: { status: 'disputed' },
-    3: { currency: 'JPY', amount: 2400 },
-    5: { status: 'pending' },
-  };
-  const days = [4, 6, 0, 5, 8, 5, 0].map((rideCount, dayIndex) => {
-    const date = `2027-03-0${dayIndex + 1}`;
-    const payments = Array.from({ length: rideCount }, (_, index) =>
-      buildPayment(date, index, index === rideCount - 1 ? extraPaymentsByDayIndex[dayIndex] : {}),
-    );
-    return { date, payments, totals: sumPayments(payments) };
-  });
-  const totals = sumPayments(days.flatMap(({ payments }) => payments));
-  return { timeZone: DEMO_CITY.timeZone, currency: 'EUR', today: '2027-03-06', totals, days };
+  for (const [dayIndex, rideCount] of [2, 3, 0, 1, 3, 2].entries()) {
+    await backend.advanceTime(DAY_MS);
+    for (const [rideIndex, dropoff] of dropoffs.slice(0, rideCount).entries()) {
+      const params = { id: (await createRideIn(backend, 'completed', { driver, dropoff })).ride.id };
+      const isLastOfDay = rideIndex === rideCount - 1;
+      if (isLastOfDay && dayIndex === 5) break;
+      await driver.call('confirmPayment', {
+        params,
+        body: { isPaymentReceived: !(isLastOfDay && dayIndex === 1) },
+      });
+      await driver.call('skipRating', { params });
+    }
+  }
+  return driver;
 };
 
 /** A disputed card fare, a late cancellation and an expired request, then the ride that is returned. */
@@ -98,7 +88,7 @@ const createRiderHistory = async (backend: Backend) => {
 test('rider: rating, history and ride detail', async ({ backend, openApp }) => {
   const { rider, driver, ride } = await createRiderHistory(backend);
   const { page } = await openApp(rider);
-  await captureWithText(page, 'Pay your driver in cash', 'complete-pending', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Pay your driver in cash', 'complete-pending', AT_ALL_SIZES);
   await driver.call('confirmPayment', { params: { id: ride.id }, body: { isPaymentReceived: true } });
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('checkbox', { name: 'Clean car' }).click();
@@ -113,9 +103,9 @@ test('rider: rating, history and ride detail', async ({ backend, openApp }) => {
 
   await openTab(page, 'History');
   await expect(page.getByText('Thanks for your rating')).toBeHidden();
-  await captureWithText(page, 'No driver found', 'history', WITH_SMALL_PHONE);
+  await captureWithText(page, 'No driver found', 'history', AT_ALL_SIZES);
   await pressFirstButton(page, /You gave 4 stars/);
-  await captureWithText(page, 'Ride details', 'detail', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Ride details', 'detail', AT_ALL_SIZES);
   await captureWithText(page, /Helped with my suitcase/, 'detail-end');
   await pressFirstButton(page, 'Back');
   await pressFirstButton(page, /Cancelled/);
@@ -126,21 +116,21 @@ test('rider: rating, history and ride detail', async ({ backend, openApp }) => {
   await pressFirstButton(page, 'Back');
   await findText(page, 'Rate ride').click();
   await page.getByRole('radio', { name: '2 stars' }).click();
-  await captureWithText(page, 'Payment not received', 'complete-disputed', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Payment not received', 'complete-disputed', AT_ALL_SIZES);
 });
 
 test('rider: payment', async ({ backend, openApp }) => {
   const { rider, ride } = await createRiderHistory(backend);
   await rider.call('skipRating', { params: { id: ride.id } });
   const { page, setOffline } = await openApp(rider, { path: '/payment' });
-  await captureWithText(page, 'Cancellation fee', 'payment', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Cancellation fee', 'payment', AT_ALL_SIZES);
   await pressFirstButton(page, `Remove ${LONG_CARD_LABEL}`);
   await captureWithText(page, /Past rides keep this label/, 'payment-remove');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel' }).click();
   await pressFirstButton(page, 'Add a card');
   await page.getByRole('textbox', { name: 'Card label' }).fill('4242 4242 4242 4242');
   await pressFirstButton(page, 'Save card');
-  await captureWithText(page, /Don’t enter the full card number/, 'payment-card-number', WITH_SMALL_PHONE);
+  await captureWithText(page, /Don’t enter the full card number/, 'payment-card-number', AT_ALL_SIZES);
   await page.getByRole('textbox', { name: 'Card label' }).clear();
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
@@ -150,17 +140,14 @@ test('rider: payment', async ({ backend, openApp }) => {
   await captureWithText(page, /You’re offline/, 'history-offline');
 });
 
-test('driver: payment confirmation, history and earnings', async ({ backend, openApp }) => {
+test('driver: payment confirmation and history', async ({ backend, openApp }) => {
   const { driver, ride: abandonedRide } = await createRideIn(backend, 'accepted');
   await driver.call('cancelRide', { params: { id: abandonedRide.id }, body: {} });
   await createRideIn(backend, 'cancelled', { driver });
   await createRideIn(backend, 'completed', { driver });
 
-  const { page } = await openApp(driver, {
-    prepare: (app) =>
-      app.page.route('**/me/earnings?weekOffset=0', (route) => route.fulfill({ json: buildBusyWeek() })),
-  });
-  await captureWithText(page, 'Did Maya pay you?', 'driver-confirm', WITH_SMALL_PHONE);
+  const { page } = await openApp(driver);
+  await captureWithText(page, 'Did Maya pay you?', 'driver-confirm', AT_ALL_SIZES);
   await pressFirstButton(page, 'Not received');
   await captureWithText(page, 'Report as not paid?', 'driver-dispute');
   await pressFirstButton(page, 'Report not paid');
@@ -172,12 +159,19 @@ test('driver: payment confirmation, history and earnings', async ({ backend, ope
   await captureWithText(page, 'By you', 'driver-history');
   await pressFirstButton(page, /Completed/);
   await captureWithText(page, 'Your rider', 'driver-detail');
-  await pressFirstButton(page, 'Back');
+});
 
+test('driver: earnings', async ({ backend, openApp }) => {
+  const { page, resume } = await openApp(await createBusyWeek(backend));
+  await pressFirstButton(page, 'Later');
   await openTab(page, 'Earnings');
-  await captureWithText(page, 'This week', 'earnings', WITH_SMALL_PHONE);
+  await captureWithText(page, 'This week', 'earnings', AT_ALL_SIZES);
   await page.getByRole('radio', { name: /^Tuesday/ }).click();
-  await captureWithText(page, /^Tuesday 2 March ·/, 'earnings-day');
+  await captureWithText(page, /^Tuesday .* ·/, 'earnings-day');
+
+  await backend.sql.execute("UPDATE payments SET currency = 'CHF' WHERE status = 'disputed'");
+  await resume();
+  await captureWithText(page, 'CHF', 'earnings-two-currencies');
   await pressFirstButton(page, 'Previous week');
   await captureWithText(page, 'Last week', 'earnings-empty');
   await page.route('**/me/earnings?weekOffset=2', () => undefined);
@@ -202,8 +196,54 @@ test('loading, error and empty states', async ({ backend, openApp }) => {
   await page.reload();
   await captureWithText(page, 'No charges yet', 'payment-empty');
   await openTab(page, 'History');
-  await captureWithText(page, 'No rides yet', 'history-empty', WITH_SMALL_PHONE);
+  await captureWithText(page, 'No rides yet', 'history-empty', AT_ALL_SIZES);
 
   await page.goto(`/ride/${crypto.randomUUID()}/detail`);
   await captureWithText(page, 'Ride not found', 'detail-not-found');
+
+  await page.route(RECORDS_URL_PATTERN, () => undefined);
+  await page.reload();
+  await captureLoadingState(page, 'Loading the ride', 'detail-loading');
+  await captureWithText(page, 'That didn’t load', 'detail-error');
+});
+
+test('a ride that is too old to rate', async ({ backend, openApp }) => {
+  const { rider, ride } = await createRideIn(backend, 'completed');
+  await backend.advanceTime(RATING_WINDOW_MS + DAY_MS);
+  const { page } = await openApp(rider, { path: `/ride/${ride.id}/complete` });
+  await captureWithText(page, /Rides can be rated for 7 days/, 'complete-rating-closed');
+});
+
+test('a long history with an active ride', async ({ backend, consoleProblems, openApp }) => {
+  consoleProblems.allow(/status of 503/);
+  const rider = await backend.createRider();
+  for (let index = 0; index < HISTORY_PAGE_SIZE; index++) {
+    const { id } = await backend.requestRide(rider);
+    await rider.call('cancelRide', { params: { id }, body: {} });
+  }
+  await createRideIn(backend, 'accepted', { rider });
+  const { page } = await openApp(rider);
+  await refuseRoute(page, /\/rides\?cursor=/, 'service_unavailable');
+  await expect(findText(page, 'Daniel is on the way')).toBeVisible();
+  await pressFirstButton(page, 'Back');
+  await openTab(page, 'History');
+  await captureWithText(page, /^In progress$/, 'history-active-ride');
+
+  await expect(async () => {
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 2_000);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ timeout: 1_000 });
+  }).toPass();
+  await captureScreen(page, 'history-next-page-error');
+});
+
+test('a crash and an unknown link', async ({ backend, consoleProblems, openApp }) => {
+  consoleProblems.allow(/TypeError: Cannot read properties of null/);
+  const { rider, ride } = await createRideIn(backend, 'cancelled');
+  const { page } = await openApp(rider, { path: '/no-such-page' });
+  await captureWithText(page, 'We can’t find that page', 'unknown-link');
+
+  await page.route(`**/rides/${ride.id}`, (route) => route.fulfill({ json: { ...ride, pickup: null } }));
+  await page.goto(`/ride/${ride.id}/detail`);
+  await captureWithText(page, 'Sameway couldn’t show this screen', 'crash');
 });

@@ -1,5 +1,10 @@
-import { HTTP_STATUS_BY_ERROR_CODE } from '@sameway/contracts';
-import { captureWithText, fillField, pressFirstButton, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
+import {
+  AT_ALL_SIZES,
+  captureWithText,
+  fillField,
+  pressFirstButton,
+  refuseRoute,
+} from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const PHONE = '+46701740650';
@@ -9,10 +14,10 @@ const CODE_PATH = `/code?phone=${encodeURIComponent(PHONE)}`;
 test('welcome and phone entry', async ({ consoleProblems, openApp }) => {
   consoleProblems.allow(/status of 503/);
   const { page, setOffline } = await openApp(null, { device: { regionCode: 'SE' } });
-  await captureWithText(page, 'Sign in with phone', 'welcome', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Sign in with phone', 'welcome', AT_ALL_SIZES);
 
   await pressFirstButton(page, 'Sign in with phone');
-  await captureWithText(page, 'What’s your number?', 'phone', WITH_SMALL_PHONE);
+  await captureWithText(page, 'What’s your number?', 'phone', AT_ALL_SIZES);
 
   await pressFirstButton(page, /^Country/);
   await captureWithText(page, 'Afghanistan', 'country-picker');
@@ -22,12 +27,7 @@ test('welcome and phone entry', async ({ consoleProblems, openApp }) => {
   await pressFirstButton(page, 'Send code');
   await captureWithText(page, 'Enter a valid phone number', 'phone-invalid');
 
-  await page.route('**/auth/request-code', (route) =>
-    route.fulfill({
-      status: HTTP_STATUS_BY_ERROR_CODE.code_not_sent,
-      json: { error: { code: 'code_not_sent', message: 'SMTP delivery failed' } },
-    }),
-  );
+  await refuseRoute(page, '**/auth/request-code', 'code_not_sent');
   await fillField(page, 'Phone number', '0701740650');
   await pressFirstButton(page, 'Send code');
   await captureWithText(page, /couldn’t send your code/, 'phone-code-not-sent');
@@ -41,7 +41,7 @@ test('code entry', async ({ backend, openApp }) => {
   const wrongCode = backend.smtpSink.getLatestMessage(PHONE)!.code === '482913' ? '482914' : '482913';
   const { page } = await openApp(null, { path: CODE_PATH });
   await fillField(page, 'Six-digit code', '482');
-  await captureWithText(page, 'Enter your code', 'code', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Enter your code', 'code', AT_ALL_SIZES);
 
   await fillField(page, 'Six-digit code', wrongCode);
   await captureWithText(page, /4 tries left/, 'code-wrong');
@@ -54,14 +54,14 @@ test('code entry', async ({ backend, openApp }) => {
   const verifyCode = () => backend.anonymous.call('verifyCode', { body: { phone: PHONE, code: wrongCode } });
   await Promise.allSettled([verifyCode(), verifyCode(), verifyCode()]);
   await pressFirstButton(page, 'Retry');
-  await captureWithText(page, 'Too many wrong codes', 'code-locked', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Too many wrong codes', 'code-locked', AT_ALL_SIZES);
 });
 
 test('onboarding with a change of number', async ({ backend, openApp }) => {
   await backend.anonymous.call('requestCode', { body: { phone: PHONE } });
   const { page } = await openApp(null, { path: CODE_PATH, device: { locationPermission: 'undetermined' } });
   await fillField(page, 'Six-digit code', backend.smtpSink.getLatestMessage(PHONE)!.code);
-  await captureWithText(page, 'Verified number', 'onboarding', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Verified number', 'onboarding', AT_ALL_SIZES);
 
   await pressFirstButton(page, 'Continue');
   await captureWithText(page, 'Enter your name', 'onboarding-invalid');
@@ -77,7 +77,7 @@ test('onboarding with a change of number', async ({ backend, openApp }) => {
   await captureWithText(page, 'Your number has been changed', 'onboarding-phone-changed');
 
   await pressFirstButton(page, 'Continue');
-  await captureWithText(page, 'Allow location', 'location-rider', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Allow location', 'location-rider', AT_ALL_SIZES);
 });
 
 test('location permission for a driver', async ({ backend, openApp }) => {

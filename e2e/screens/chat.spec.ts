@@ -9,7 +9,7 @@ import {
   sendMessages,
   typeAndSend,
 } from '../fixtures/chat';
-import { captureWithText, pressFirstButton, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
+import { AT_ALL_SIZES, captureWithText, pressFirstButton } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const MESSAGES_URL = '**/rides/*/messages*';
@@ -35,7 +35,7 @@ test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn,
 
   await page.unroute(MESSAGES_URL);
   await pressFirstButton(page, 'Retry');
-  await captureWithText(page, 'No messages yet', 'empty', WITH_SMALL_PHONE);
+  await captureWithText(page, 'No messages yet', 'empty', AT_ALL_SIZES);
 
   await sendMessages(driver.socket, ride, ['Hi Maya, I’m on Harbour Road now.']);
   await typeAndSend(page, 'Great. I’m by the blue door, next to the bakery.');
@@ -50,12 +50,12 @@ test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn,
   await page
     .getByRole('button', { name: "I'm here" })
     .evaluate((chip) => chip.scrollIntoView({ block: 'nearest', inline: 'end' }));
-  await captureWithText(page, /· Sent$/, 'conversation', WITH_SMALL_PHONE);
+  await captureWithText(page, /· Sent$/, 'conversation', AT_ALL_SIZES);
 
   await getComposer(page).fill(LONG_TEXT.repeat(7));
   await captureWithText(page, '489/500', 'near-limit');
   await getComposer(page).fill(LONG_TEXT.repeat(8));
-  await captureWithText(page, 'Use at most 500 characters', 'over-limit', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Use at most 500 characters', 'over-limit', AT_ALL_SIZES);
   await getComposer(page).fill('');
 
   await setOffline(true);
@@ -64,7 +64,7 @@ test('a rider’s chat, from loading to expiry', async ({ backend, createRideIn,
 
   await rider.call('cancelRide', { params: { id: ride.id }, body: {} });
   await setOffline(false);
-  await captureWithText(page, /The chat had already closed/, 'read-only', WITH_SMALL_PHONE);
+  await captureWithText(page, /The chat had already closed/, 'read-only', AT_ALL_SIZES);
 
   await backend.advanceTime(CHAT_RETENTION_MS);
   await resume();
@@ -106,14 +106,14 @@ test.describe('with a low message limit', () => {
       LONG_TEXT.repeat(2),
     ]);
     const { page } = await openApp(driver);
-    await captureWithText(page, /flower stall/, 'driver-preview', WITH_SMALL_PHONE);
+    await captureWithText(page, /flower stall/, 'driver-preview', AT_ALL_SIZES);
 
     await pressFirstButton(page, /^Message from /);
-    await captureWithText(page, '<b>Gate 2</b> & **not** [3](x) 🚕👍🏽', 'unusual-text', WITH_SMALL_PHONE);
+    await captureWithText(page, '<b>Gate 2</b> & **not** [3](x) 🚕👍🏽', 'unusual-text', AT_ALL_SIZES);
 
     for (const text of ['OK', 'On my way', 'Nearly there', 'One moment', 'Turning in now']) {
       await typeAndSend(page, text);
     }
-    await captureWithText(page, /too quickly/, 'not-sent', WITH_SMALL_PHONE);
+    await captureWithText(page, /too quickly/, 'not-sent', AT_ALL_SIZES);
   });
 });

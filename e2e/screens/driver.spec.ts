@@ -13,7 +13,7 @@ import {
   pressButton,
 } from '../fixtures/driverPage';
 import { moveOntoRoad } from '../fixtures/moveOntoRoad';
-import { captureWithText, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
+import { AT_ALL_SIZES, captureWithText } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const { home, centralStation } = DEMO_CITY.landmarks;
@@ -50,10 +50,10 @@ test.describe(() => {
 
     await app.setDevice({ locationPermission: 'precise' });
     await app.resume();
-    await captureWithText(page, 'Go online to get ride requests', 'home-offline', WITH_SMALL_PHONE);
+    await captureWithText(page, 'Go online to get ride requests', 'home-offline', AT_ALL_SIZES);
 
     await pressButton(page, 'Go online');
-    await captureWithText(page, 'Notifications are off', 'home-notifications-off', WITH_SMALL_PHONE);
+    await captureWithText(page, 'Notifications are off', 'home-notifications-off', AT_ALL_SIZES);
 
     await app.setDevice({ pushPermission: 'granted' });
     await app.resume();
@@ -103,14 +103,14 @@ test.describe(() => {
     await backend.advanceTime(6_000);
     await app.resume();
     await expect(page.getByRole('timer', { name: '14 seconds left' })).toBeVisible();
-    await captureScreen(page, 'offer', WITH_SMALL_PHONE);
+    await captureScreen(page, 'offer', AT_ALL_SIZES);
 
     await rider.call('cancelRide', { params: { id: ride.id }, body: {} });
     await backend.requestRide(await backend.createRider({ displayName: LONG_NAME }), LONG_TRIP);
     await backend.advanceTime(OFFER_TIMEOUT_MS - 4_000);
     await app.resume();
     await expect(page.getByRole('timer', { name: '4 seconds left', exact: true })).toBeVisible();
-    await captureScreen(page, 'offer-long', WITH_SMALL_PHONE);
+    await captureScreen(page, 'offer-long', AT_ALL_SIZES);
 
     await app.setOffline(true);
     await pressButton(page, 'Accept');
@@ -123,7 +123,7 @@ test('driver ride', async ({ createRideIn, openApp }) => {
   await driver.driveRoute(0.5);
   await rider.call('uploadPositions', { body: { positions: [movePoint(home, 0.04, 90)] } });
   const { page, setOffline } = await openApp(driver);
-  await captureWithText(page, 'Pick up Maya', 'ride-accepted', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Pick up Maya', 'ride-accepted', AT_ALL_SIZES);
 
   await pressButton(page, 'More options');
   await captureWithText(page, 'This ride', 'ride-options');
@@ -147,7 +147,7 @@ test('driver ride', async ({ createRideIn, openApp }) => {
     text: 'Coming down now',
   });
   await expect(page.getByRole('button', { name: 'Chat, 1 unread' })).toBeVisible();
-  await captureScreen(page, 'ride-arrived', WITH_SMALL_PHONE);
+  await captureScreen(page, 'ride-arrived', AT_ALL_SIZES);
   await pressButton(page, 'Dismiss message');
 
   await pressButton(page, 'Start ride');
@@ -163,7 +163,7 @@ test('driver ride', async ({ createRideIn, openApp }) => {
 
   await setOffline(true);
   await pressButton(page, 'Complete');
-  await captureWithText(page, 'Waiting for signal', 'ride-complete-no-signal', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Waiting for signal', 'ride-complete-no-signal', AT_ALL_SIZES);
 });
 
 test('driver ride with a PIN and long text', async ({ backend, createRideIn, openApp }) => {
@@ -171,7 +171,7 @@ test('driver ride with a PIN and long text', async ({ backend, createRideIn, ope
   await rider.call('updatePrivacyPrefs', { body: { requirePickupPin: true, firstNameOnly: false } });
   const { ride, driver } = await createRideIn('accepted', { rider, ...LONG_TRIP });
   const { page } = await openApp(driver);
-  await captureWithText(page, /^Pick up Max/, 'ride-long', WITH_SMALL_PHONE);
+  await captureWithText(page, /^Pick up Max/, 'ride-long', AT_ALL_SIZES);
 
   await driver.driveRoute();
   await driver.arrive();

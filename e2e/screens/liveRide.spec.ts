@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { captureScreen } from '../fixtures/captureScreen';
 import { createPortraitPhoto, createVehiclePhoto } from '../fixtures/photos';
 import { pressButton } from '../fixtures/driverPage';
-import { captureWithText, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
+import { AT_ALL_SIZES, captureWithText } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const LONG_NAME = 'Maximiliana-Theodora Featherstonehaugh-Cholmondeley van Dijk';
@@ -23,14 +23,14 @@ test('a ride from acceptance to the drop-off', async ({ backend, createRideIn, o
   const { page, resume, setOffline } = await openApp(rider);
   await driver.driveRoute(0.3);
   await resume();
-  await captureWithText(page, 'Daniel is on the way', 'accepted', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Daniel is on the way', 'accepted', AT_ALL_SIZES);
 
   await pressButton(page, 'Trip details');
   await captureWithText(page, 'Estimated fare', 'trip-details');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Emergency');
-  await captureWithText(page, 'You are near', 'emergency', WITH_SMALL_PHONE);
+  await captureWithText(page, 'You are near', 'emergency', AT_ALL_SIZES);
   await pressButton(page, 'Close');
 
   await driver.driveRoute();
@@ -49,7 +49,7 @@ test('a ride from acceptance to the drop-off', async ({ backend, createRideIn, o
   await driver.startRide();
   await driver.driveRoute(0.4);
   await resume();
-  await captureWithText(page, 'Heading to Central Station', 'in-progress', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Heading to Central Station', 'in-progress', AT_ALL_SIZES);
 
   await backend.advanceTime((2 * ride.durationMin + 15) * 60_000);
   await resume();
@@ -83,7 +83,7 @@ test('long content, the PIN and a cancellation', async ({ backend, createRideIn,
   const pickup = { ...DEMO_CITY.landmarks.home, label: LONG_ADDRESS };
   await createRideIn('accepted', { rider, driver, pickup });
   const { page, resume, setDevice } = await openApp(rider);
-  await captureWithText(page, 'Your PIN', 'long-content-with-pin', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Your PIN', 'long-content-with-pin', AT_ALL_SIZES);
 
   await pressButton(page, 'Cancel');
   await captureWithText(page, 'Cancel this ride?', 'cancel-free');
@@ -98,7 +98,7 @@ test('long content, the PIN and a cancellation', async ({ backend, createRideIn,
   await pressButton(page, 'Cancel');
   await captureWithText(page, 'Cancel for a €5.00 fee?', 'cancel-with-fee');
   await pressButton(page, 'Cancel for €5.00');
-  await captureWithText(page, 'Ride cancelled', 'cancelled-with-fee', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Ride cancelled', 'cancelled-with-fee', AT_ALL_SIZES);
 });
 
 test('the driver’s ending, and a ride that does not load', async ({
@@ -135,7 +135,7 @@ test('sharing a trip', async ({ createRideIn, openApp }) => {
   const { rider, ride } = await createRideIn('in_progress');
   const { page } = await openApp(rider);
   await pressButton(page, 'Share trip');
-  await captureWithText(page, 'Add a contact', 'share-empty', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Add a contact', 'share-empty', AT_ALL_SIZES);
 
   await pressButton(page, /^Add a contact/);
   await page.getByRole('textbox', { name: 'Name' }).fill('Elin Lindgren');
@@ -143,7 +143,7 @@ test('sharing a trip', async ({ createRideIn, openApp }) => {
   await pressButton(page, 'Save contact');
   await pressButton(page, /^Elin Lindgren/);
   await pressButton(page, 'Share link');
-  await captureWithText(page, 'Active links · 2 of 5', 'share-active', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Active links · 2 of 5', 'share-active', AT_ALL_SIZES);
 
   await pressButton(page, 'Back');
   await captureWithText(page, 'Sharing trip', 'ride-being-shared');

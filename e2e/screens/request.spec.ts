@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
-import {
-  HTTP_STATUS_BY_ERROR_CODE,
-  SEARCH_STEP_MS,
-  SEARCH_TIMEOUT_MS,
-  type ErrorCode,
-} from '@sameway/contracts';
+import { SEARCH_STEP_MS, SEARCH_TIMEOUT_MS } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { moveOntoRoad } from '../fixtures/moveOntoRoad';
 import { chooseAddress, openVehicleOptions } from '../fixtures/requestSteps';
-import { captureWithText, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
+import { AT_ALL_SIZES, captureWithText, refuseRoute } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const GPS_TIMEOUT_MS = 60_000;
@@ -32,14 +27,6 @@ const tapMap = async (page: Page) => {
   await page.getByRole('region', { name: 'Map' }).click({ position: { x: 220, y: 170 } });
 };
 
-const refuseRoute = (page: Page, url: string, code: ErrorCode, details = {}) =>
-  page.route(url, (route) =>
-    route.fulfill({
-      status: HTTP_STATUS_BY_ERROR_CODE[code],
-      json: { error: { code, message: code, ...details } },
-    }),
-  );
-
 test('home, search and options', async ({ backend, createRideIn, openApp }) => {
   const rider = await backend.createRider();
   for (const dropoff of [landmarks.foundryPark, landmarks.centralStation]) {
@@ -53,10 +40,10 @@ test('home, search and options', async ({ backend, createRideIn, openApp }) => {
   await rider.call('addSavedAddress', { body: { kind: 'work', name: 'Work', address: landmarks.museum } });
   for (const options of NEARBY_DRIVERS) await moveOntoRoad(await backend.createOnlineDriver(options));
   const { page } = await openApp(rider);
-  await captureWithText(page, '3 cars nearby', 'home', WITH_SMALL_PHONE);
+  await captureWithText(page, '3 cars nearby', 'home', AT_ALL_SIZES);
 
   await pressButton(page, /^Nearby car: Amira/);
-  await captureWithText(page, 'Driver nearby', 'home-driver', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Driver nearby', 'home-driver', AT_ALL_SIZES);
   await pressButton(page, 'Close');
   await tapMap(page);
   await captureWithText(page, 'Dropped pin', 'home-tapped-point');
@@ -65,12 +52,12 @@ test('home, search and options', async ({ backend, createRideIn, openApp }) => {
   await pressButton(page, /^Where to/);
   await captureWithText(page, 'Recent', 'search-start');
   await page.getByRole('textbox', { name: 'Drop-off' }).fill('centr');
-  await captureWithText(page, 'Central Library', 'search-results', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Central Library', 'search-results', AT_ALL_SIZES);
   await pressButton(page, 'Pick on map');
-  await captureWithText(page, 'Set your drop-off', 'pick-on-map', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Set your drop-off', 'pick-on-map', AT_ALL_SIZES);
   await pressButton(page, 'Back');
   await chooseAddress(page, 'Drop-off', 'Central Station');
-  await captureWithText(page, /2 drivers/, 'options', WITH_SMALL_PHONE);
+  await captureWithText(page, /2 drivers/, 'options', AT_ALL_SIZES);
 
   await pressButton(page, 'Note for driver');
   await page.getByRole('textbox').fill('I’m by the blue door, next to the bakery');
@@ -81,7 +68,7 @@ test('home, search and options', async ({ backend, createRideIn, openApp }) => {
 
   await page.getByRole('radio', { name: /^Economy/ }).click();
   await pressButton(page, 'Request Economy');
-  await captureWithText(page, /Expected wait/, 'searching', WITH_SMALL_PHONE);
+  await captureWithText(page, /Expected wait/, 'searching', AT_ALL_SIZES);
   await pressButton(page, 'Cancel request');
   await captureWithText(page, 'Keep searching', 'searching-cancel');
 });
@@ -98,7 +85,7 @@ test('home without a usable position', async ({ backend, openApp }) => {
 
   await setDevice({ locationPermission: 'denied' });
   await resume();
-  await captureWithText(page, 'Location is off', 'home-location-denied', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Location is off', 'home-location-denied', AT_ALL_SIZES);
 
   await setDevice({ locationPermission: 'approximate', hasGpsSignal: true });
   await resume();
@@ -113,7 +100,7 @@ test('home without a usable position', async ({ backend, openApp }) => {
   await setOffline(false);
 
   await setDevice({ position: DEMO_CITY.outsideServiceAreaPosition });
-  await captureWithText(page, 'Service not available in this area', 'home-unserved', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Service not available in this area', 'home-unserved', AT_ALL_SIZES);
 });
 
 test('failures of search and options', async ({ backend, consoleProblems, openApp }) => {
@@ -150,7 +137,7 @@ test('failures of search and options', async ({ backend, consoleProblems, openAp
   await captureWithText(page, 'The fare has changed', 'options-fare-changed');
   await refuseRoute(page, '**/rides', 'payment_method_unavailable');
   await pressButton(page, 'Request at new fare');
-  await captureWithText(page, /payment method was removed/, 'options-refused', WITH_SMALL_PHONE);
+  await captureWithText(page, /payment method was removed/, 'options-refused', AT_ALL_SIZES);
 
   await pressButton(page, 'Choose');
   await captureWithText(page, 'Add a card', 'options-payment');
@@ -171,14 +158,14 @@ test('replacement search and expiry, with long names', async ({ backend, createR
   await driver.call('cancelRide', { params: { id: ride.id }, body: {} });
   await backend.advanceTime(1.5 * SEARCH_STEP_MS);
   const { page } = await openApp(rider);
-  await captureWithText(page, 'Finding another driver', 'searching-replacement', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Finding another driver', 'searching-replacement', AT_ALL_SIZES);
 
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'View ride', exact: true })).toBeInViewport();
   await captureWithText(page, 'You have a ride', 'home-during-ride');
 
   await backend.advanceTime(SEARCH_TIMEOUT_MS);
-  await captureWithText(page, 'No driver found', 'expired', WITH_SMALL_PHONE);
+  await captureWithText(page, 'No driver found', 'expired', AT_ALL_SIZES);
 
   await pressButton(page, 'Change car type');
   await captureWithText(page, /1 driver/, 'options-long-address');
@@ -204,7 +191,7 @@ test('saved addresses', async ({ backend, openApp }) => {
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Running club');
   await pressButton(page, 'Save');
-  await captureWithText(page, LONG_ADDRESS.label, 'saved-list', WITH_SMALL_PHONE);
+  await captureWithText(page, LONG_ADDRESS.label, 'saved-list', AT_ALL_SIZES);
   await pressButton(page, /^Running club/);
   await captureWithText(page, 'Remove address', 'saved-edit');
 });

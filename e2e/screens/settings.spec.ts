@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScreen } from '../fixtures/captureScreen';
 import { choosePhoto, createPortraitPhoto, createVehiclePhoto } from '../fixtures/photos';
-import { captureWithText, fillField, pressFirstButton, WITH_SMALL_PHONE } from '../fixtures/screenSteps';
+import { AT_ALL_SIZES, captureWithText, fillField, pressFirstButton } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const LONG_NAME = 'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley III.';
@@ -12,8 +12,6 @@ const closeDialog = async (page: Page, buttonName: string) => {
   await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
   await expect(page.getByRole('alertdialog')).toBeHidden();
 };
-
-/** Scrolls `text` into view first. */
 
 test.use({
   serverOptions: {
@@ -27,7 +25,7 @@ test.use({
 
 test('a rider’s settings and profile', async ({ backend, openApp }) => {
   const { page } = await openApp(await backend.createRider(), { path: '/settings' });
-  await captureWithText(page, 'Drivers see you as Maya', 'rider', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Drivers see you as Maya', 'rider', AT_ALL_SIZES);
   await captureWithText(page, 'Sign out', 'rider-end');
 
   await pressFirstButton(page, 'Switch to driving');
@@ -39,7 +37,7 @@ test('a rider’s settings and profile', async ({ backend, openApp }) => {
   await pressFirstButton(page, /^Back$/);
 
   await pressFirstButton(page, 'Delete account');
-  await captureWithText(page, 'This can’t be undone', 'delete-account', WITH_SMALL_PHONE);
+  await captureWithText(page, 'This can’t be undone', 'delete-account', AT_ALL_SIZES);
   await pressFirstButton(page, 'Delete my account');
   await captureWithText(page, 'Delete your account?', 'delete-account-confirmation');
   await closeDialog(page, 'Keep my account');
@@ -50,10 +48,10 @@ test('a rider’s settings and profile', async ({ backend, openApp }) => {
   await choosePhoto(getButton(page, 'Add a photo'), await createPortraitPhoto());
   await choosePhoto(getButton(page, 'Change photo'), Buffer.from('not an image'));
   await fillField(page, 'Your name', LONG_NAME);
-  await captureWithText(page, /couldn’t read that photo/, 'profile-photo-refused', WITH_SMALL_PHONE);
+  await captureWithText(page, /couldn’t read that photo/, 'profile-photo-refused', AT_ALL_SIZES);
 
   await pressFirstButton(page, 'Save name');
-  await captureWithText(page, LONG_NAME, 'rider-long-name', WITH_SMALL_PHONE);
+  await captureWithText(page, LONG_NAME, 'rider-long-name', AT_ALL_SIZES);
 });
 
 test('loading, failure and trusted contacts', async ({ backend, openApp }) => {
@@ -87,7 +85,7 @@ test('loading, failure and trusted contacts', async ({ backend, openApp }) => {
   await pressFirstButton(page, 'Add a contact');
   await fillField(page, 'Name', LONG_NAME);
   await pressFirstButton(page, 'Save contact');
-  await captureWithText(page, 'Enter a valid phone number', 'contact-invalid', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Enter a valid phone number', 'contact-invalid', AT_ALL_SIZES);
 
   for (const [index, name] of ['Mum', 'Elin Berg', 'Jonas', 'Priya Nair'].entries()) {
     await rider.call('addTrustedContact', { body: { name, phone: `+4670174061${index}` } });
@@ -95,7 +93,7 @@ test('loading, failure and trusted contacts', async ({ backend, openApp }) => {
   await fillField(page, 'Phone number', '0701740605');
   await pressFirstButton(page, 'Save contact');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureWithText(page, '5 of 5 contacts', 'contacts-full', WITH_SMALL_PHONE);
+  await captureWithText(page, '5 of 5 contacts', 'contacts-full', AT_ALL_SIZES);
 
   await pressFirstButton(page, /^Elin Berg/);
   await captureWithText(page, 'Edit contact', 'contact-edit');
@@ -108,7 +106,7 @@ test('a new driver’s vehicle', async ({ backend, openApp }) => {
   await captureWithText(page, 'Riders see you as Daniel', 'driver-without-vehicle');
 
   await pressFirstButton(page, /^Vehicle/);
-  await captureWithText(page, 'Riders will look for this car', 'vehicle-empty', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Riders will look for this car', 'vehicle-empty', AT_ALL_SIZES);
   await pressFirstButton(page, 'Save vehicle');
   await captureWithText(page, 'Choose the colour', 'vehicle-invalid');
 
@@ -117,13 +115,13 @@ test('a new driver’s vehicle', async ({ backend, openApp }) => {
   await fillField(page, 'Model', 'E 300 de All-Terrain Estate');
   await fillField(page, 'Number plate', 'KM 482 TX');
   await page.getByRole('radio', { name: 'Comfort' }).click();
-  await captureWithText(page, /^Blue Mercedes/, 'vehicle-filled', WITH_SMALL_PHONE);
+  await captureWithText(page, /^Blue Mercedes/, 'vehicle-filled', AT_ALL_SIZES);
 
   await choosePhoto(getButton(page, 'Add a photo'), await createVehiclePhoto());
   await captureWithText(page, 'Change photo', 'vehicle-photo');
 
   await pressFirstButton(page, 'Save vehicle');
-  await captureWithText(page, 'Comfort · KM 482 TX', 'driver', WITH_SMALL_PHONE);
+  await captureWithText(page, 'Comfort · KM 482 TX', 'driver', AT_ALL_SIZES);
 });
 
 test('refusals during a ride', async ({ createRideIn, openApp }) => {
@@ -142,5 +140,5 @@ test('refusals during a ride', async ({ createRideIn, openApp }) => {
   await pressFirstButton(page, /^Back$/);
 
   await pressFirstButton(page, 'Delete account');
-  await captureWithText(page, /can’t delete your account/, 'delete-account-refused', WITH_SMALL_PHONE);
+  await captureWithText(page, /can’t delete your account/, 'delete-account-refused', AT_ALL_SIZES);
 });

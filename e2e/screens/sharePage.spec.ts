@@ -74,6 +74,15 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
       await captureScreen(page, `${deviceName}-ended`, { includesSmallPhone });
     });
 
+    test('a trip that the server cannot load', async ({ page, backend, consoleProblems, createRideIn }) => {
+      consoleProblems.allow(/status of 503/);
+      const scenario = await createRideIn('accepted');
+      backend.database.shareLinks.findByToken = () => Promise.reject(new Error('Connection terminated'));
+      await openSharePage(page, scenario);
+      await expectHeading(page, 'Loading the trip');
+      await captureScreen(page, `${deviceName}-unavailable`);
+    });
+
     test('long details without a map', async ({ page, backend, createRideIn }) => {
       const driver = await backend.createDriver({
         displayName: 'Maximiliana-Wilhelmina-Konstantinopoulou-Featherstonehaugh',
