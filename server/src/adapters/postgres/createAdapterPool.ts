@@ -5,29 +5,29 @@ import { createPool } from './createPool';
 
 const PROBE_INTERVAL_MS = 2_000;
 
-/** The pool of Socket.IO's adapter. One connection listens. The other publishes, which keeps notifications in order. */
-export const createAdapterPool = (
-  databaseUrl: string,
-  logger: Logger,
-): { pool: Pool; close: () => Promise<void> } => {
-  const pool = createPool(databaseUrl, logger, { max: 2 });
-  const acquiredClients = new Set<PoolClient>();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
+/** Socket.IO's adapter listens on the client from `connect`, and publishes through `query`. */
+type AdapterPool = Pick<Pool, 'query'> & { connect: () => Promise<PoolClient>; close: () => Promise<void> };
 
-  // The adapter replaces a lost LISTEN connection without releasing it, which would fill the pool.
-  pool.on('connect', (client) =>
-    client.once('end', () => setImmediate(() => acquiredClients.has(client) && client.release(true))),
-  );
+/** One connection listens. The other publishes, which keeps notifications in order. */
+export const createAdapterPool = (databaseUrl: string, logger: Logger): AdapterPool => {
+  const pool = createPool(databaseUrl, logger, { max: 2 });
+  let listener: PoolClient | null = null;
+  pool.on('release', (_error, client) => {
+    if (client === listener) listener = null;
+  });
+
+  // The adapter never releases a lost connection, and it reconnects twice when one is lost during LISTEN.
+  // Without its 'end' handler, a discarded connection causes no further reconnection.
+  const discardListener = (): void => listener?.removeAllListeners('end').release(true);
 
   // A LISTEN connection sends nothing, so it would never notice a database that has silently gone, as in a
   // failover. Ending it makes the adapter reconnect.
   const probeListener = async (): Promise<void> => {
-    const listener = [...acquiredClients].find((client) => client.listenerCount('notification') > 0);
+    const client = listener;
     try {
-      await listener?.query('SELECT');
+      await client?.query('SELECT');
     } catch (error) {
-      await listener?.end();
+      await client?.end();
       throw error;
     }
   };
@@ -38,5 +38,18 @@ export const createAdapterPool = (
     logger,
   });
 
-  return { pool, close: () => stopProbing().then(() => pool.end()) };
+  return {
+    query: pool.query.bind(pool),
+    connect: async () => {
+      const client = await pool.connect();
+      discardListener();
+      listener = client;
+      return client;
+    },
+    close: async () => {
+      await stopProbing();
+      discardListener();
+      await pool.end();
+    },
+  };
 };

@@ -1,4 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool } from 'pg';
 import { Server, type DefaultEventsMap } from 'socket.io';
 import type { Logger } from '../../ports/Logger';
 import { createAdapterPool } from '../postgres/createAdapterPool';
@@ -26,19 +27,26 @@ export const createSocketServer = async (
   });
   if (databaseUrl === null) return { io, closeAdapterPool: () => Promise.resolve() };
 
-  const { pool, close } = createAdapterPool(databaseUrl, logger);
+  const pool = createAdapterPool(databaseUrl, logger);
+  let isClosing = false;
   // Connected beforehand, so that the adapter is listening when other processes answer its first heartbeat.
   await pool.query('SELECT');
 
   io.adapter(
-    createAdapter(pool, {
+    createAdapter(pool as unknown as Pool, {
       heartbeatInterval: HEARTBEAT_INTERVAL_MS,
       heartbeatTimeout: HEARTBEAT_TIMEOUT_MS,
       cleanupInterval: ATTACHMENT_RETENTION_MS,
       errorHandler: (error) => {
-        if (!pool.ending) logger.warn({ err: error }, 'cross-process message failed');
+        if (!isClosing) logger.warn({ err: error }, 'cross-process message failed');
       },
     }),
   );
-  return { io, closeAdapterPool: close };
+  return {
+    io,
+    closeAdapterPool: () => {
+      isClosing = true;
+      return pool.close();
+    },
+  };
 };
