@@ -6,6 +6,8 @@ import type { TimeProvider } from '../../ports/TimeProvider';
 
 // Covers the change of Mercator's scale across the largest search radius, up to 85° of latitude.
 const PROJECTION_MARGIN = 1.01;
+// A query filters every driver in each leaf that it visits, so small leaves are faster.
+const TREE_NODE_SIZE = 4;
 
 type NearestQuery = {
   center: Coordinates;
@@ -29,7 +31,7 @@ const toMercator = ({ lat, lng }: Coordinates): [x: number, y: number] => [
 
 const buildTree = (drivers: AvailableDriver[]): Flatbush | null => {
   if (drivers.length === 0) return null;
-  const tree = new Flatbush(drivers.length);
+  const tree = new Flatbush(drivers.length, TREE_NODE_SIZE);
   for (const driver of drivers) tree.add(...toMercator(driver));
   tree.finish();
   return tree;
