@@ -1,8 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getStageProgress } from './rideStage';
+import type { Ride } from '@sameway/contracts';
+import { getRideHeadline, getStageProgress } from './rideStage';
 
 const HALFWAY = { travelledKm: 2, remainingKm: 2 };
+
+const createAcceptedRide = (displayName: string) => ({ status: 'accepted', driver: { displayName } }) as Ride;
+
+test('the headline names the driver', () => {
+  assert.equal(getRideHeadline(createAcceptedRide('Daniel Okafor')), 'Daniel is on the way');
+});
+
+test('the headline omits a long first name', () => {
+  assert.equal(getRideHeadline(createAcceptedRide('Maximiliana-Theodora')), 'Your driver is on the way');
+});
 
 test('the drive to the pickup fills the first stage', () => {
   assert.equal(getStageProgress('accepted', HALFWAY), 0.5);
