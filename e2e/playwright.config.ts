@@ -25,6 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
+    { name: 'latency', testDir: 'latency' },
     { name: 'screenshots', testDir: 'screens', timeout: 300_000, use: { deviceScaleFactor: 2 } },
   ],
 });
