@@ -42,6 +42,18 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'off',
     },
   },
+  {
+    files: ['client/{app,src/features}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Platform',
+          message: 'Only adapters and components branch on Platform: Jest tests them under both presets.',
+        },
+      ],
+    },
+  },
   // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   boundaryConfigs,

@@ -8,5 +8,5 @@ jest.mock(
 // The sheet's CommonJS build captures all of react-native in its worklets, which throws on the first frame.
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
-// The default of 1 s makes a test's result depend on the speed of the machine.
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+// A console error or warning, such as React's about an update outside act(), fails the test.
+require('jest-fail-on-console')();

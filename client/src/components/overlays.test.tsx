@@ -38,7 +38,6 @@ const renderSheet = ({ hasUnsavedText = false }) => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   closeDialog(false);
 });
 

@@ -38,13 +38,11 @@ const runTask = (data: unknown, error: TaskManager.TaskManagerError | null = nul
 const trackingListener = jest.fn((_fixes: unknown) => Promise.resolve());
 
 beforeEach(() => {
-  jest.useFakeTimers();
   expoLocationService.setTrackingListener(trackingListener);
 });
 
 afterEach(async () => {
   await expoLocationService.stopTracking();
-  jest.useRealTimers();
 });
 
 test.each([

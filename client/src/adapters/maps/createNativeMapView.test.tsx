@@ -10,8 +10,6 @@ jest.mock('react-native-maps', () => {
     {};
   return jest.requireActual<object>('react-native-maps');
 });
-jest.useFakeTimers();
-
 const { Surface, Marker } = createNativeMapView({ mapboxToken: 'pk.test' });
 const animateToRegion = jest.spyOn(RNMapView.prototype, 'animateToRegion').mockImplementation();
 const coordinateForPoint = jest

@@ -41,12 +41,9 @@ const startRuntime = async (user: User, state: Partial<UserState> = {}) => {
   return fixture;
 };
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
-
 afterEach(async () => {
   runtime.stop();
   await flushPromises();
-  jest.useRealTimers();
 });
 
 test('publishes a driver’s position at once on going online', async () => {

@@ -12,8 +12,6 @@ import { MapCamera } from './layers/MapCamera';
 import { SearchRing } from './layers/SearchRing';
 import { MapScreen } from './MapScreen';
 
-jest.useFakeTimers();
-
 const START = { lat: 0, lng: 0 };
 const END = { lat: 0.004, lng: 0 };
 const ROUTE = [START, END];

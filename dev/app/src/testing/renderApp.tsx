@@ -9,7 +9,6 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import { usePathname } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
 import path from 'node:path';
-import { setImmediate } from 'node:timers/promises';
 import { useEffect } from 'react';
 import { createSimulatedDevice, type DeviceState, type SimulatedDevice } from '../device/simulatedDevice';
 import './appState';
@@ -70,9 +69,6 @@ export const renderApp = async (options: RenderAppOptions = {}): Promise<Rendere
     server.transport,
   );
   runningRuntimes.push(runtime);
-  // A finished mutation otherwise leaves a garbage-collection timer that keeps Jest running.
-  const { queries, mutations } = runtime.queryClient.getDefaultOptions();
-  runtime.queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
   let currentPath = '';
 
   render(
@@ -80,6 +76,6 @@ export const renderApp = async (options: RenderAppOptions = {}): Promise<Rendere
       <PathReporter onChange={(pathname) => (currentPath = pathname)} />
     </App>,
   );
-  await act(() => setImmediate());
+  await act(() => jest.advanceTimersByTimeAsync(0));
   return { runtime, server, device, getPath: () => currentPath };
 };
