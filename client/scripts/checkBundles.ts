@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
 import { CLIENT_DIRECTORY, runExpo } from './runExpo';
@@ -33,6 +34,8 @@ export const checkBundles = (outputDirectory: string): void => {
     'export',
     ...platformArguments,
     '--source-maps',
+    // Metro's default leaves a core idle, which is half of a two-core machine.
+    `--max-workers=${availableParallelism()}`,
     '--output-dir',
     outputDirectory,
   ]);

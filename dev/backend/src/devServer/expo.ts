@@ -1,4 +1,5 @@
 import { execa } from 'execa';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from './directories';
 import type { RegisterCleanup } from './runDevCommand';
@@ -15,7 +16,16 @@ const runInPreview = execa({
 const runInPhone = execa({ cwd: path.join(REPOSITORY_DIRECTORY, 'dev/phone'), preferLocal: true });
 
 export const exportPreview = async (outputDirectory: string): Promise<void> => {
-  await runInPreview('expo', ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory]);
+  await runInPreview('expo', [
+    'export',
+    '--platform',
+    'web',
+    '--no-minify',
+    // Metro's default leaves a core idle, which is half of a two-core machine.
+    `--max-workers=${availableParallelism()}`,
+    '--output-dir',
+    outputDirectory,
+  ]);
 };
 
 type Metro = PromiseLike<{ exitCode?: number }> & { kill: () => boolean };
