@@ -4,7 +4,7 @@ type RoutePosition = Pick<RouteProgress, 'snappedPoint' | 'segmentIndex'>;
 
 export type UpcomingManeuver = { maneuver: Maneuver; distanceKm: number };
 
-const measurePathKm = (path: readonly Coordinates[]): number =>
+export const measurePathKm = (path: readonly Coordinates[]): number =>
   path.reduce((lengthKm, point, index) => lengthKm + measureDistanceKm(path[index - 1] ?? point, point), 0);
 
 /** The first maneuver ahead of the car, with its distance along the road. */

@@ -143,7 +143,7 @@ export const VehicleOptionList = ({
       ) : (
         <OptionSkeletons />
       )}
-      {/* A compact list scrolls, and the sheet then draws this line itself. */}
+      {/* A compact list often scrolls, and the sheet then draws this line itself. */}
       {!isCompact && <Divider />}
     </View>
   );

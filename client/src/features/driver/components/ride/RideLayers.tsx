@@ -10,9 +10,9 @@ import { MapStop } from '../../../map/layers/MapStop';
 import { PersonMarker } from '../../../map/layers/PersonMarker';
 import { RouteLine } from '../../../map/layers/RouteLine';
 import { useDriverPosition, useRiderPosition } from '../../../ride/positionHooks';
-import { truncatePath } from '../../core/guidance';
+import { measurePathKm, truncatePath } from '../../core/guidance';
 
-const LOOK_AHEAD_KM = 0.6;
+const LOOK_AHEAD_KM = 0.8;
 
 type RideLayersProps = { ride: Ride; isOverview: boolean };
 
@@ -26,9 +26,13 @@ export const RideLayers = ({ ride, isOverview }: RideLayersProps): ReactElement 
   const route = useRoutePoints(ride.navigation?.polyline ?? null);
   const riderName = getFirstName(ride.rider.displayName);
   const isBeforePickup = isAwaitingPickup(status);
+  const routeAhead = position ? sliceRouteAhead(route, position) : route;
+  // The label of a stop that the camera does not frame would slide under the controls.
+  const isNextStopFramed = isOverview || status === 'arrived' || measurePathKm(routeAhead) <= LOOK_AHEAD_KM;
+  const hasPickupLabel = isBeforePickup && isNextStopFramed;
+  const hasDropoffLabel = isBeforePickup ? isOverview : isNextStopFramed;
 
   const listCameraPoints = (): (Coordinates | null)[] => {
-    const routeAhead = position ? sliceRouteAhead(route, position) : route;
     if (isOverview) return [position, pickup, dropoff, ...routeAhead];
     if (status === 'arrived') return [position, pickup];
     if (routeAhead.length === 0) return [position, isBeforePickup ? pickup : dropoff];
@@ -38,8 +42,8 @@ export const RideLayers = ({ ride, isOverview }: RideLayersProps): ReactElement 
   return (
     <>
       <MapCamera points={listCameraPoints()} zoom="street" />
-      <MapStop kind="pickup" position={pickup} label={isBeforePickup ? riderName : undefined} />
-      <MapStop kind="dropoff" position={dropoff} label={dropoff.label} />
+      <MapStop kind="pickup" position={pickup} label={hasPickupLabel ? riderName : undefined} />
+      <MapStop kind="dropoff" position={dropoff} label={hasDropoffLabel ? dropoff.label : undefined} />
       {isBeforePickup && riderPosition && (
         <PersonMarker position={riderPosition} accessibilityLabel={`${riderName}’s location`} />
       )}
