@@ -162,22 +162,29 @@ test('driver: payment confirmation and history', async ({ backend, openApp }) =>
 });
 
 test('driver: earnings', async ({ backend, openApp }) => {
-  const { page, resume } = await openApp(await createBusyWeek(backend));
+  const { page } = await openApp(await createBusyWeek(backend));
   await pressFirstButton(page, 'Later');
   await openTab(page, 'Earnings');
   await captureWithText(page, 'This week', 'earnings', AT_ALL_SIZES);
   await page.getByRole('radio', { name: /^Tuesday/ }).click();
   await captureWithText(page, /^Tuesday .* ·/, 'earnings-day');
-
-  await backend.sql.execute("UPDATE payments SET currency = 'CHF' WHERE status = 'disputed'");
-  await resume();
-  await captureWithText(page, 'CHF', 'earnings-two-currencies');
   await pressFirstButton(page, 'Previous week');
   await captureWithText(page, 'Last week', 'earnings-empty');
   await page.route('**/me/earnings?weekOffset=2', () => undefined);
   await pressFirstButton(page, 'Previous week');
   await captureLoadingState(page, 'Loading your earnings', 'earnings-loading');
   await captureWithText(page, 'That didn’t load', 'earnings-error');
+});
+
+test('driver: earnings in two currencies', async ({ backend, openApp }) => {
+  const { driver, ride: foreignRide } = await createRideIn(backend, 'completed');
+  await backend.sql.execute("UPDATE payments SET currency = 'CHF' WHERE ride_id = $1", [foreignRide.id]);
+  await createRideIn(backend, 'completed', { driver });
+  const { page } = await openApp(driver);
+  await pressFirstButton(page, 'Cash received');
+  await pressFirstButton(page, 'Skip');
+  await openTab(page, 'Earnings');
+  await captureWithText(page, 'CHF', 'earnings-two-currencies');
 });
 
 test('loading, error and empty states', async ({ backend, openApp }) => {
