@@ -57,9 +57,7 @@ const runParser = (
   response: ServerResponse,
 ): Promise<unknown> =>
   new Promise((resolve, reject) =>
-    parser(request, response, (error?: unknown) =>
-      error instanceof Error ? reject(error) : resolve(request.body),
-    ),
+    parser(request, response, (error) => (error instanceof Error ? reject(error) : resolve(request.body))),
   );
 
 const readBody = async (
