@@ -8,11 +8,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW } from '../theme/shadows';
-import { confirmDiscard } from './dialogStore';
 import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useConfirmDiscard } from './useConfirmDiscard';
 import { useOverlayTransition } from './useOverlayTransition';
 
 const DRAG_ACTIVATION_POINTS = 8;
@@ -47,6 +47,7 @@ export const Sheet = ({
   const { height: windowHeight } = useWindowDimensions();
   const isScreenFocused = useIsFocused();
   const { isMounted, progress } = useOverlayTransition(isOpen && isScreenFocused);
+  const confirmDiscard = useConfirmDiscard(isOpen ? 'open' : 'closed');
   const dragOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * windowHeight + dragOffset.get() }],

@@ -35,12 +35,3 @@ export const showDialog = (options: DialogOptions): Promise<boolean> => {
     useDialogStore.setState({ options, resolve });
   });
 };
-
-export const confirmDiscard = (): Promise<boolean> =>
-  showDialog({
-    title: 'Discard your changes?',
-    message: 'What you typed hasn’t been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });

@@ -1,5 +1,6 @@
 import { pressButton } from '@sameway/dev-app/src/testing/pressButton';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
 import { DialogHost } from './DialogHost';
 import { closeDialog, showDialog } from './dialogStore';
 import { Sheet } from './Sheet';
@@ -24,16 +25,18 @@ const openDialog = () => {
   return onAnswer;
 };
 
+const buildSheet = (props: Omit<ComponentProps<typeof Sheet>, 'title' | 'children'>) => (
+  <>
+    <Sheet title="Note" {...props}>
+      <Text>Blue door</Text>
+    </Sheet>
+    <DialogHost />
+  </>
+);
+
 const renderSheet = ({ hasUnsavedText = false }) => {
   const onClose = jest.fn();
-  render(
-    <>
-      <Sheet title="Note" isOpen hasUnsavedText={hasUnsavedText} onClose={onClose}>
-        <Text>Blue door</Text>
-      </Sheet>
-      <DialogHost />
-    </>,
-  );
+  render(buildSheet({ isOpen: true, hasUnsavedText, onClose }));
   return onClose;
 };
 
@@ -97,6 +100,16 @@ for (const [buttonName, expectedCloseCount] of [
     expect(onClose).toHaveBeenCalledTimes(expectedCloseCount);
   });
 }
+
+test('withdraws the discard question when a save closes the sheet', async () => {
+  const onClose = renderSheet({ hasUnsavedText: true });
+  await pressButton('Close');
+
+  screen.rerender(buildSheet({ isOpen: false, onClose }));
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
 
 test('absorbs touches for 300 ms after a sheet opens', () => {
   renderSheet({});

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { useRuntime } from '../runtime/runtimeContext';
-import { confirmDiscard } from './dialogStore';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * Asks for confirmation before the screen is removed while `hasUnsavedText` is true.
@@ -10,6 +10,7 @@ import { confirmDiscard } from './dialogStore';
  */
 export const useDiscardGuard = (hasUnsavedText: boolean): (() => void) => {
   const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
   const isDisabledRef = useRef(false);
   const { rides } = useRuntime();
   const [initialRideId] = useState(() => rides.getActiveRide()?.id);

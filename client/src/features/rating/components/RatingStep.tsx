@@ -5,11 +5,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { confirmDiscard } from '../../../components/dialogStore';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toastStore';
+import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { getErrorMessage } from '../../connectivity/errorMessages';
 import { goBack } from '../../navigation/navigationActions';
@@ -29,6 +29,7 @@ export const RatingStep = ({ ride, payment }: CompletedRideProps): ReactElement 
   });
   const [stars, tags = [], comment = ''] = useWatch({ control, name: ['stars', 'tags', 'comment'] });
   const hasComment = comment.trim() !== '';
+  const confirmDiscard = useConfirmDiscard();
   const disableGuard = useDiscardGuard(hasComment);
 
   const leaveScreen = (): void => {
