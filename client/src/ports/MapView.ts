@@ -1,6 +1,9 @@
 import type { Coordinates } from '@sameway/contracts';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
+/** The duration of a move to new `bounds`, unless motion is reduced. */
+export const CAMERA_ANIMATION_MS = 600;
+
 export type MapBounds = { south: number; west: number; north: number; east: number };
 
 /** Points at the top and bottom of the map that controls cover. The remainder is the viewport. */

@@ -2,11 +2,10 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import RNMapView, { UrlTile, type MapPressEvent, type Region } from 'react-native-maps';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { MapSurfaceProps } from '../../ports/MapView';
+import { CAMERA_ANIMATION_MS, type MapSurfaceProps } from '../../ports/MapView';
 import { toCoordinates, toRegion } from './mapGeometry';
 import { useGestureDetection } from './useGestureDetection';
 
-const CAMERA_ANIMATION_MS = 600;
 const TILE_SIZE_PIXELS = 512;
 const MAX_TILE_ZOOM = 22;
 

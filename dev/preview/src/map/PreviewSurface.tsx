@@ -1,11 +1,10 @@
-import type { MapSurfaceProps } from '@sameway/client/src/ports/MapView';
+import { CAMERA_ANIMATION_MS, type MapSurfaceProps } from '@sameway/client/src/ports/MapView';
 import colorsByScheme from '@sameway/client/src/theme/colors.json';
 import fontFamilies from '@sameway/client/src/theme/fontFamilies.json';
 import { AJAXError, Map as MapLibreMap, type LngLat, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { MapContext } from './mapContext';
 
-const CAMERA_ANIMATION_MS = 600;
 const FILL_STYLE: CSSProperties = { position: 'absolute', inset: 0, overflow: 'clip' };
 
 const createMap = (container: HTMLElement, isInteractive: boolean): MapLibreMap => {
