@@ -1,3 +1,4 @@
+import { fillField, pressButton, pressDialogButton } from '../fixtures/pageSteps';
 import { expect, test } from '../fixtures/test';
 
 test('Acceptance check 9: Rating', async ({ createRideIn, openApp }) => {
@@ -6,8 +7,8 @@ test('Acceptance check 9: Rating', async ({ createRideIn, openApp }) => {
 
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('checkbox', { name: 'Clean car' }).click();
-  await page.getByRole('textbox', { name: 'Comment' }).fill('Smooth ride');
-  await page.getByRole('button', { name: 'Submit rating' }).click();
+  await fillField(page, 'Comment', 'Smooth ride');
+  await pressButton(page, 'Submit rating');
   await page.getByRole('tab', { name: 'History' }).click();
 
   await expect(page.getByRole('img', { name: 'You gave 4 stars' })).toBeVisible();
@@ -29,14 +30,14 @@ test('a rider adds and removes a card label', async ({ backend, openApp }) => {
   const listLabels = async () => (await rider.call('listPaymentMethods', {})).items.map(({ label }) => label);
   const { page } = await openApp(rider, { path: '/payment' });
 
-  await page.getByRole('button', { name: 'Add a card' }).click();
-  await page.getByRole('textbox', { name: 'Card label' }).fill('Visa 4242');
-  await page.getByRole('button', { name: 'Save card' }).click();
+  await pressButton(page, 'Add a card');
+  await fillField(page, 'Card label', 'Visa 4242');
+  await pressButton(page, 'Save card');
   await expect(page.getByRole('radio', { name: 'Visa 4242' })).toBeVisible();
   expect(await listLabels()).toEqual(['Cash', 'Visa 4242']);
 
-  await page.getByRole('button', { name: 'Remove Visa 4242' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+  await pressButton(page, 'Remove Visa 4242');
+  await pressDialogButton(page, 'Remove');
   await expect(page.getByRole('radio', { name: 'Visa 4242' })).toBeHidden();
   expect(await listLabels()).toEqual(['Cash']);
 });
@@ -45,8 +46,8 @@ test('a fare that the driver confirms counts as paid in Earnings', async ({ crea
   const { driver, ride } = await createRideIn('completed');
   const { page } = await openApp(driver);
 
-  await page.getByRole('button', { name: 'Cash received' }).click();
-  await page.getByRole('button', { name: 'Skip' }).click();
+  await pressButton(page, 'Cash received');
+  await pressButton(page, 'Skip');
   await page.getByRole('tab', { name: 'Earnings' }).click();
 
   await expect(page.getByRole('radio', { name: /^Today.*1 ride$/ })).toContainText(

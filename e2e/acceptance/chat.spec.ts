@@ -6,6 +6,7 @@ import {
   sendMessages,
   typeAndSend,
 } from '../fixtures/chat';
+import { pressButton } from '../fixtures/pageSteps';
 import { expect, test } from '../fixtures/test';
 
 test('Acceptance check 7: Chat', async ({ createRideIn, openApp }) => {
@@ -15,7 +16,7 @@ test('Acceptance check 7: Chat', async ({ createRideIn, openApp }) => {
   await expect(driverApp.page.getByText('No messages yet')).toBeVisible();
   await driverApp.setForeground(false);
 
-  await riderApp.page.getByRole('button', { name: "I'm here" }).click();
+  await pressButton(riderApp.page, "I'm here");
 
   await expect
     .poll(async () => (await driverApp.getOutputs()).notifications)

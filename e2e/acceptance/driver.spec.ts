@@ -1,13 +1,7 @@
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { movePoint } from '@sameway/dev-backend/simulation/routeMotion';
-import {
-  chooseDestination,
-  enterPin,
-  expectHeading,
-  FROZEN_SERVER_CLOCK,
-  getWrongPin,
-  pressButton,
-} from '../fixtures/driverPage';
+import { chooseDestination, enterPin, FROZEN_SERVER_CLOCK, getWrongPin } from '../fixtures/driverPage';
+import { expectHeading, pressButton } from '../fixtures/pageSteps';
 import { openVehicleOptions } from '../fixtures/requestSteps';
 import { expect, test } from '../fixtures/test';
 

@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
 import { DRIVER_UNREACHABLE_MS, FREE_CANCELLATION_MS } from '@sameway/contracts';
 import { movePoint } from '@sameway/dev-backend/simulation/routeMotion';
-import { pressButton } from '../fixtures/driverPage';
+import { expectHeading, pressButton, pressDialogButton } from '../fixtures/pageSteps';
 import { expect, test } from '../fixtures/test';
-
-const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const confirmDialog = (page: Page, name: string) =>
-  page.getByRole('alertdialog').getByRole('button', { name }).click();
 
 test('a second driver takes over after the first cancels', async ({ backend, createRideIn, openApp }) => {
   const { rider, driver, ride } = await createRideIn('accepted');
@@ -15,13 +10,13 @@ test('a second driver takes over after the first cancels', async ({ backend, cre
     vehicle: { plate: 'PN 907 LD' },
   });
   const { page } = await openApp(rider);
-  await expect(getHeading(page, 'Daniel is on the way')).toBeVisible();
+  await expectHeading(page, 'Daniel is on the way');
 
   await driver.call('cancelRide', { params: { id: ride.id }, body: {} });
-  await expect(getHeading(page, 'Finding another driver')).toBeVisible();
+  await expectHeading(page, 'Finding another driver');
   await secondDriver.acceptOffer();
 
-  await expect(getHeading(page, 'Priya is on the way')).toBeVisible();
+  await expectHeading(page, 'Priya is on the way');
   await expect(page.getByText('PN 907 LD')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Priya’s car' })).toBeVisible();
 });
@@ -32,9 +27,9 @@ test('cancelling within two minutes is free', async ({ createRideIn, openApp }) 
 
   await pressButton(page, 'Cancel');
   await expect(page.getByRole('alertdialog')).toContainText('There’s no fee');
-  await confirmDialog(page, 'Cancel ride');
+  await pressDialogButton(page, 'Cancel ride');
 
-  await expect(getHeading(page, 'Ride cancelled')).toBeVisible();
+  await expectHeading(page, 'Ride cancelled');
   await expect(page.getByText('No fee', { exact: true })).toBeVisible();
   expect(await rider.call('getRide', { params: { id: ride.id } })).toMatchObject({
     status: 'cancelled',
@@ -53,11 +48,11 @@ test('cancelling after two minutes costs the fee, after a warning', async ({
   await expect(page.getByRole('alertdialog')).toContainText('There’s no fee');
 
   await backend.advanceTime(FREE_CANCELLATION_MS + 1);
-  await confirmDialog(page, 'Cancel ride');
-  await expect(getHeading(page, 'A cancellation fee now applies')).toBeVisible();
-  await confirmDialog(page, 'Cancel for €5.00');
+  await pressDialogButton(page, 'Cancel ride');
+  await expectHeading(page, 'A cancellation fee now applies');
+  await pressDialogButton(page, 'Cancel for €5.00');
 
-  await expect(getHeading(page, 'Ride cancelled')).toBeVisible();
+  await expectHeading(page, 'Ride cancelled');
   await expect(page.getByText('€5.00', { exact: true })).toBeVisible();
   expect(await rider.call('getRide', { params: { id: ride.id } })).toMatchObject({
     status: 'cancelled',
@@ -68,16 +63,16 @@ test('cancelling after two minutes costs the fee, after a warning', async ({
 test('a rider who was offline catches up with a status change', async ({ createRideIn, openApp }) => {
   const { rider, driver } = await createRideIn('accepted');
   const { page, setOffline } = await openApp(rider);
-  await expect(getHeading(page, 'Daniel is on the way')).toBeVisible();
+  await expectHeading(page, 'Daniel is on the way');
 
   await setOffline(true);
   await driver.driveRoute();
   await driver.arrive();
   await expect(page.getByText('You’re offline')).toBeVisible();
-  await expect(getHeading(page, 'Daniel is on the way')).toBeVisible();
+  await expectHeading(page, 'Daniel is on the way');
   await setOffline(false);
 
-  await expect(getHeading(page, 'Daniel has arrived')).toBeVisible();
+  await expectHeading(page, 'Daniel has arrived');
   await expect(page.getByText('You’re offline')).toBeHidden();
 });
 
@@ -88,7 +83,7 @@ test('a rider’s app reopens on the right screen in every status', async ({ cre
     await page.goto('/');
     await expect(page.getByText(text, { exact: true })).toBeVisible();
   };
-  await expect(getHeading(page, 'Finding your driver')).toBeVisible();
+  await expectHeading(page, 'Finding your driver');
 
   await driver.goOnline(movePoint(ride.pickup, 1, 140));
   await driver.acceptOffer();
@@ -104,29 +99,31 @@ test('a rider’s app reopens on the right screen in every status', async ({ cre
   await driver.driveRoute();
   await driver.completeRide();
   await expectAfterRestart('How was your ride with Daniel?');
+});
 
-  for (const [status, heading] of [
-    ['expired', 'No driver found'],
-    ['cancelled', 'Ride cancelled'],
-  ] as const) {
-    const { ride: endedRide } = await createRideIn(status, { rider, class: 'comfort' });
-    await page.goto(`/ride/${endedRide.id}`);
-    await expect(getHeading(page, heading)).toBeVisible();
-  }
+test('a link to a ride without a trip opens its ending', async ({ createRideIn, openApp }) => {
+  const { rider, ride: expiredRide } = await createRideIn('expired');
+  const { ride: cancelledRide } = await createRideIn('cancelled', { rider });
+
+  const { page } = await openApp(rider, { path: `/ride/${expiredRide.id}` });
+  await expectHeading(page, 'No driver found');
+
+  await page.goto(`/ride/${cancelledRide.id}`);
+  await expectHeading(page, 'Ride cancelled');
 });
 
 test('the rider ends a ride whose driver’s phone has died', async ({ backend, createRideIn, openApp }) => {
   const { rider, driver, ride } = await createRideIn('in_progress');
   await driver.driveRoute(0.5);
   const { page, resume } = await openApp(rider);
-  await expect(getHeading(page, 'Heading to Central Station')).toBeVisible();
+  await expectHeading(page, 'Heading to Central Station');
 
   driver.stopReporting();
   await backend.advanceTime(DRIVER_UNREACHABLE_MS);
   await resume();
   await expect(page.getByText('We can’t reach Daniel')).toBeVisible();
   await pressButton(page, 'End ride');
-  await confirmDialog(page, 'End ride');
+  await pressDialogButton(page, 'End ride');
 
   await expect(page).toHaveURL(`/ride/${ride.id}/complete`);
   const { fareBreakdown } = await rider.call('getRide', { params: { id: ride.id } });

@@ -1,5 +1,6 @@
 import { SEARCH_STEP_MS, SEARCH_TIMEOUT_MS } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
+import { pressButton } from '../fixtures/pageSteps';
 import { chooseAddress, openVehicleOptions } from '../fixtures/requestSteps';
 import { expect, test } from '../fixtures/test';
 
@@ -33,7 +34,7 @@ test('Acceptance check 3: Radius expansion', async ({ backend, openApp }) => {
     openApp(driver),
   ]);
   await openVehicleOptions(page);
-  await page.getByRole('button', { name: 'Request Economy' }).click();
+  await pressButton(page, 'Request Economy');
   await expect(page.getByText('Within 3 km')).toBeVisible();
   expect((await driver.call('getUserState', {})).pendingOffer).toBeNull();
 
@@ -47,7 +48,7 @@ test('Acceptance check 4: Expiry', async ({ backend, openApp }) => {
   const rider = await backend.createRider();
   const { page } = await openApp(rider);
   await openVehicleOptions(page);
-  await page.getByRole('button', { name: 'Request Economy' }).click();
+  await pressButton(page, 'Request Economy');
   await expect(page.getByText('Finding drivers…')).toBeVisible();
 
   await backend.advanceTime(SEARCH_TIMEOUT_MS);
@@ -68,7 +69,7 @@ test('Acceptance check 5: Decline', async ({ backend, openApp }) => {
   await backend.requestRide(await backend.createRider());
   const firstOffer = await firstDriver.waitForOffer();
 
-  await firstPage.getByRole('button', { name: 'Decline' }).click();
+  await pressButton(firstPage, 'Decline');
   const declinedAtMs = backend.time.getNow().getTime();
 
   await expect(secondPage.getByRole('button', { name: 'Accept' })).toBeVisible();
@@ -99,7 +100,7 @@ test('without location, a typed pickup and a pinned drop-off make a ride', async
   const rider = await backend.createRider();
   const { page } = await openApp(rider, { device: { locationPermission: 'denied' } });
 
-  await page.getByRole('button', { name: 'Pickup: Set your pickup' }).click();
+  await pressButton(page, 'Pickup: Set your pickup');
   await chooseAddress(page, 'Pickup', 'Central Library');
   await page.getByRole('button', { name: 'Pick on map' }).last().click();
   // A trial click waits until the screen accepts touches, which the mouse calls below do not.
@@ -109,8 +110,8 @@ test('without location, a typed pickup and a pinned drop-off make a ride', async
   await page.mouse.down();
   await page.mouse.move(80, 180, { steps: 4 });
   await page.mouse.up();
-  await page.getByRole('button', { name: 'Confirm drop-off' }).click();
-  await page.getByRole('button', { name: 'Request Economy' }).click();
+  await pressButton(page, 'Confirm drop-off');
+  await pressButton(page, 'Request Economy');
 
   await expect(page.getByText('Finding your driver')).toBeVisible();
   const { activeRide } = await rider.call('getUserState', {});

@@ -1,14 +1,15 @@
+import { expectHeading, fillField, pressButton, pressDialogButton } from '../fixtures/pageSteps';
 import { choosePhoto, createVehiclePhoto } from '../fixtures/photos';
 import { expect, test } from '../fixtures/test';
 
 test('Acceptance check 11: Deletion blocked', async ({ createRideIn, openApp }) => {
   const { rider } = await createRideIn('accepted');
   const { page } = await openApp(rider);
-  await expect(page.getByRole('heading', { name: 'Daniel is on the way' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expectHeading(page, 'Daniel is on the way');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Settings' }).click();
 
-  await page.getByRole('button', { name: 'Delete account' }).click();
+  await pressButton(page, 'Delete account');
 
   await expect(page.getByText('You can’t delete your account during a ride')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Delete my account' })).toBeHidden();
@@ -19,9 +20,9 @@ test('deleting the account returns to Welcome', async ({ backend, openApp }) => 
   const rider = await backend.createRider();
   const { page } = await openApp(rider, { path: '/settings' });
 
-  await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByRole('button', { name: 'Delete my account' }).click();
-  await page.getByRole('button', { name: 'Delete permanently' }).click();
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete permanently');
 
   await expect(page.getByRole('button', { name: 'Sign in with phone' })).toBeVisible();
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
@@ -31,17 +32,17 @@ test('deleting the account returns to Welcome', async ({ backend, openApp }) => 
 test('a rider becomes a driver and registers a vehicle with a photo', async ({ backend, openApp }) => {
   const rider = await backend.createRider();
   const { page } = await openApp(rider, { path: '/settings' });
-  await page.getByRole('button', { name: 'Switch to driving' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Switch to driving' }).click();
+  await pressButton(page, /^Switch to driving/);
+  await pressDialogButton(page, 'Switch to driving');
 
   await page.getByRole('radio', { name: 'Blue' }).click();
-  await page.getByRole('textbox', { name: 'Make' }).fill('Volvo');
-  await page.getByRole('textbox', { name: 'Model' }).fill('V60');
-  await page.getByRole('textbox', { name: 'Number plate' }).fill('MLB 204');
+  await fillField(page, 'Make', 'Volvo');
+  await fillField(page, 'Model', 'V60');
+  await fillField(page, 'Number plate', 'MLB 204');
   await page.getByRole('radio', { name: 'Comfort' }).click();
   await choosePhoto(page.getByRole('button', { name: 'Add a photo' }), await createVehiclePhoto());
   await expect(page.getByRole('img', { name: 'Your vehicle' })).toBeVisible();
-  await page.getByRole('button', { name: 'Save vehicle' }).click();
+  await pressButton(page, 'Save vehicle');
 
   await expect(page.getByRole('button', { name: 'Blue Volvo V60, Comfort · MLB 204' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Drive' })).toBeVisible();
@@ -56,7 +57,7 @@ test('the export hands the user’s data to the share sheet as a file', async ({
   await rider.call('addTrustedContact', { body: { name: 'Elin', phone: '+46701740605' } });
   const { page, getOutputs } = await openApp(rider, { path: '/settings' });
 
-  await page.getByRole('button', { name: 'Export my data' }).click();
+  await pressButton(page, /^Export my data/);
 
   await expect.poll(async () => (await getOutputs()).exportedFiles).toHaveLength(1);
   const { fileName, content } = (await getOutputs()).exportedFiles[0]!;
@@ -73,7 +74,7 @@ test('changing the vehicle sets an online driver offline', async ({ backend, ope
   await expect(page.getByText('Saving new details sets you offline.')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Silver' }).click();
-  await page.getByRole('button', { name: 'Save vehicle' }).click();
+  await pressButton(page, 'Save vehicle');
 
   await expect(page.getByText('Vehicle saved. You’re now offline.')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { POSITION_INTERVAL_MS } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { movePoint } from '@sameway/dev-backend/simulation/routeMotion';
+import { expectHeading } from '../fixtures/pageSteps';
 import { disableWebGl, openSharePage } from '../fixtures/sharePage';
 import { expect, test } from '../fixtures/test';
 
@@ -28,7 +29,7 @@ test('an open share page stops the moment that its link is revoked', async ({ pa
   await rider.call('revokeShareLink', { params: { token } });
   await driver.moveTo(DEMO_CITY.defaultPosition);
 
-  await expect(page.getByRole('heading', { name: 'Trip ended' })).toBeVisible();
+  await expectHeading(page, 'Trip ended');
   await expect.poll(() => openSockets.size).toBe(0);
   expect(receivedFrames.join()).not.toContain(String(DEMO_CITY.defaultPosition.lat));
   expect(await page.content()).not.toMatch(/Daniel|KM 482 TX|data-position/);

@@ -1,5 +1,5 @@
 import { DEV_SHARE_MAP } from '@sameway/dev-backend/mapTiles/devShareMap';
-import { expectHeading, pressButton } from '../fixtures/driverPage';
+import { expectHeading, pressButton } from '../fixtures/pageSteps';
 import { expect, test } from '../fixtures/test';
 
 test.use({ serverOptions: { shareMap: DEV_SHARE_MAP } });

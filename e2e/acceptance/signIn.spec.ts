@@ -2,20 +2,20 @@ import type { Page } from '@playwright/test';
 import { signIn } from '@sameway/dev-backend/api/signIn';
 import { TEST_DRIVER } from '@sameway/dev-backend/testAccounts/testAccounts';
 import type { Backend } from '../fixtures/backend';
+import { expectHeading, fillField, pressButton } from '../fixtures/pageSteps';
 import { expect, test } from '../fixtures/test';
 
 const PHONE = '+46701740650';
 
 const requestCode = async (page: Page, backend: Backend, typedPhone = PHONE) => {
-  await page.getByRole('button', { name: 'Sign in with phone' }).click();
-  await page.getByRole('textbox', { name: 'Phone number' }).fill(typedPhone);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(page.getByRole('heading', { name: 'Enter your code' })).toBeVisible();
+  await pressButton(page, 'Sign in with phone');
+  await fillField(page, 'Phone number', typedPhone);
+  await pressButton(page, 'Send code');
+  await expectHeading(page, 'Enter your code');
   return backend.smtpSink.getLatestMessage(PHONE)!.code;
 };
 
-const enterCode = (page: Page, code: string) =>
-  page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
+const enterCode = (page: Page, code: string) => fillField(page, 'Six-digit code', code);
 
 const getWrongCode = (code: string) => (code === '000000' ? '111111' : '000000');
 
@@ -26,9 +26,9 @@ test('a new user signs in, chooses a role, allows location and reaches Home', as
   const { page } = await openApp(null, { device: { locationPermission: 'undetermined' } });
 
   await enterCode(page, await requestCode(page, backend));
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Nora Berg');
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Allow location' }).click();
+  await fillField(page, 'Your name', 'Nora Berg');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Allow location');
 
   await expect(page.getByRole('tab', { name: 'Ride' })).toBeVisible();
 });
@@ -83,7 +83,7 @@ test('the dev entry signs the test driver in with one tap', async ({ backend, op
   await signIn({ baseUrl: backend.url, smtpSink: backend.smtpSink, ...TEST_DRIVER });
   const { page } = await openApp(null, { device: { isDevOverlayVisible: true } });
 
-  await page.getByRole('button', { name: 'Test driver' }).click();
+  await pressButton(page, 'Test driver');
 
   await expect(page.getByRole('tab', { name: 'Drive' })).toBeVisible();
 });

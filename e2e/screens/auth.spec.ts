@@ -1,10 +1,5 @@
-import {
-  AT_ALL_SIZES,
-  captureWithText,
-  fillField,
-  pressFirstButton,
-  refuseRoute,
-} from '../fixtures/screenSteps';
+import { fillField } from '../fixtures/pageSteps';
+import { AT_ALL_SIZES, captureWithText, pressFirstButton, refuseRoute } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const PHONE = '+46701740650';

@@ -1,18 +1,11 @@
-import type { Page } from '@playwright/test';
 import { OFFER_TIMEOUT_MS } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { movePoint } from '@sameway/dev-backend/simulation/routeMotion';
 import { TEST_DRIVER } from '@sameway/dev-backend/testAccounts/testAccounts';
 import { captureScreen } from '../fixtures/captureScreen';
-import {
-  chooseDestination,
-  enterPin,
-  expectHeading,
-  FROZEN_SERVER_CLOCK,
-  getWrongPin,
-  pressButton,
-} from '../fixtures/driverPage';
+import { chooseDestination, enterPin, FROZEN_SERVER_CLOCK, getWrongPin } from '../fixtures/driverPage';
 import { moveOntoRoad } from '../fixtures/moveOntoRoad';
+import { dismissDialog, expectHeading, pressButton } from '../fixtures/pageSteps';
 import { AT_ALL_SIZES, captureWithText } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
@@ -23,11 +16,6 @@ const LONG_TRIP = {
   dropoff: { ...centralStation, label: 'Aldermere International Exhibition and Conference Centre East' },
   pickupNote:
     'I’m behind the building, past the blue gate next to the bakery. I have two suitcases and a folded pram, so please open the boot. Thanks!',
-};
-
-const dismissDialog = async (page: Page, buttonName: string) => {
-  await pressButton(page, buttonName);
-  await expect(page.getByRole('alertdialog')).toBeHidden();
 };
 
 test.describe(() => {

@@ -3,8 +3,8 @@ import { DRIVER_UNREACHABLE_MS, FREE_CANCELLATION_MS, POSITION_MAX_AGE_MS } from
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { randomUUID } from 'node:crypto';
 import { captureScreen } from '../fixtures/captureScreen';
+import { pressButton } from '../fixtures/pageSteps';
 import { createPortraitPhoto, createVehiclePhoto } from '../fixtures/photos';
-import { pressButton } from '../fixtures/driverPage';
 import { AT_ALL_SIZES, captureWithText } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 

@@ -3,7 +3,7 @@ import { SEARCH_STEP_MS, SEARCH_TIMEOUT_MS } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { moveOntoRoad } from '../fixtures/moveOntoRoad';
 import { chooseAddress, openVehicleOptions } from '../fixtures/requestSteps';
-import { AT_ALL_SIZES, captureWithText, refuseRoute } from '../fixtures/screenSteps';
+import { AT_ALL_SIZES, captureWithText, refuseRoute, pressLastButton } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const GPS_TIMEOUT_MS = 60_000;
@@ -18,9 +18,6 @@ const NEARBY_DRIVERS = [
   { distanceKm: 0.5, heading: 215, displayName: 'Amira Haddad' },
   { distanceKm: 0.5, heading: 320, vehicle: { class: 'comfort' } },
 ] as const;
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 const tapMap = async (page: Page) => {
   await expect(page.getByRole('heading', { name: /^Good / })).toBeVisible();
@@ -42,34 +39,34 @@ test('home, search and options', async ({ backend, createRideIn, openApp }) => {
   const { page } = await openApp(rider);
   await captureWithText(page, '3 cars nearby', 'home', AT_ALL_SIZES);
 
-  await pressButton(page, /^Nearby car: Amira/);
+  await pressLastButton(page, /^Nearby car: Amira/);
   await captureWithText(page, 'Driver nearby', 'home-driver', AT_ALL_SIZES);
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
   await tapMap(page);
   await captureWithText(page, 'Dropped pin', 'home-tapped-point');
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
 
-  await pressButton(page, /^Where to/);
+  await pressLastButton(page, /^Where to/);
   await captureWithText(page, 'Recent', 'search-start');
   await page.getByRole('textbox', { name: 'Drop-off' }).fill('centr');
   await captureWithText(page, 'Central Library', 'search-results', AT_ALL_SIZES);
-  await pressButton(page, 'Pick on map');
+  await pressLastButton(page, 'Pick on map');
   await captureWithText(page, 'Set your drop-off', 'pick-on-map', AT_ALL_SIZES);
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await chooseAddress(page, 'Drop-off', 'Central Station');
   await captureWithText(page, /2 drivers/, 'options', AT_ALL_SIZES);
 
-  await pressButton(page, 'Note for driver');
+  await pressLastButton(page, 'Note for driver');
   await page.getByRole('textbox').fill('I’m by the blue door, next to the bakery');
   await captureWithText(page, 'Save note', 'options-note');
-  await pressButton(page, 'Save note');
+  await pressLastButton(page, 'Save note');
   await page.getByRole('radio', { name: /^XL/ }).click();
   await captureWithText(page, /widen the search/, 'options-no-drivers');
 
   await page.getByRole('radio', { name: /^Economy/ }).click();
-  await pressButton(page, 'Request Economy');
+  await pressLastButton(page, 'Request Economy');
   await captureWithText(page, /Expected wait/, 'searching', AT_ALL_SIZES);
-  await pressButton(page, 'Cancel request');
+  await pressLastButton(page, 'Cancel request');
   await captureWithText(page, 'Keep searching', 'searching-cancel');
 });
 
@@ -108,7 +105,7 @@ test('failures of search and options', async ({ backend, consoleProblems, openAp
   const { page, setOffline } = await openApp(await backend.createRider());
   const dropoffField = page.getByRole('textbox', { name: 'Drop-off' });
   await expect(page.getByText(landmarks.home.label)).toBeVisible();
-  await pressButton(page, /^Where to/);
+  await pressLastButton(page, /^Where to/);
   await captureWithText(page, 'Search the city', 'search-first-use');
 
   await dropoffField.fill('qwzx');
@@ -125,29 +122,29 @@ test('failures of search and options', async ({ backend, consoleProblems, openAp
   await captureWithText(page, /too close/, 'options-too-close');
 
   await page.route('**/quotes', () => undefined);
-  await pressButton(page, 'Change drop-off');
+  await pressLastButton(page, 'Change drop-off');
   await chooseAddress(page, 'Drop-off', 'Central Station');
   await captureWithText(page, 'Choose a ride', 'options-loading');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await openVehicleOptions(page, 'Central Library');
 
   await refuseRoute(page, '**/rides', 'fare_changed', { fareHigh: 19 });
-  await pressButton(page, 'Request Economy');
+  await pressLastButton(page, 'Request Economy');
   await captureWithText(page, 'The fare has changed', 'options-fare-changed');
   await refuseRoute(page, '**/rides', 'payment_method_unavailable');
-  await pressButton(page, 'Request at new fare');
+  await pressLastButton(page, 'Request at new fare');
   await captureWithText(page, /payment method was removed/, 'options-refused', AT_ALL_SIZES);
 
-  await pressButton(page, 'Choose');
+  await pressLastButton(page, 'Choose');
   await captureWithText(page, 'Add a card', 'options-payment');
   await page.getByRole('radio', { name: /^Cash/ }).click();
 
   await setOffline(true);
   await captureWithText(page, /You’re offline/, 'options-offline');
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await tapMap(page);
-  await pressButton(page, 'Go here');
+  await pressLastButton(page, 'Go here');
   await captureWithText(page, 'Fares need a connection', 'options-offline-no-fares');
 });
 
@@ -160,14 +157,14 @@ test('replacement search and expiry, with long names', async ({ backend, createR
   const { page } = await openApp(rider);
   await captureWithText(page, 'Finding another driver', 'searching-replacement', AT_ALL_SIZES);
 
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'View ride', exact: true })).toBeInViewport();
   await captureWithText(page, 'You have a ride', 'home-during-ride');
 
   await backend.advanceTime(SEARCH_TIMEOUT_MS);
   await captureWithText(page, 'No driver found', 'expired', AT_ALL_SIZES);
 
-  await pressButton(page, 'Change car type');
+  await pressLastButton(page, 'Change car type');
   await captureWithText(page, /1 driver/, 'options-long-address');
 });
 
@@ -176,22 +173,22 @@ test('saved addresses', async ({ backend, openApp }) => {
   const { page } = await openApp(rider, { path: '/settings/saved-addresses' });
   await captureWithText(page, 'Add Home', 'saved-empty');
 
-  await pressButton(page, /^Add Home/);
+  await pressLastButton(page, /^Add Home/);
   await chooseAddress(page, 'Address', landmarks.home.label);
   await expect(page.getByText('Home saved')).toBeVisible();
   await rider.call('addSavedAddress', {
     body: { kind: 'other', name: LONG_NAME.slice(0, 40), address: LONG_ADDRESS },
   });
-  await pressButton(page, 'Add an address');
+  await pressLastButton(page, 'Add an address');
   await page.getByRole('textbox', { name: 'Address' }).fill('park');
   await captureWithText(page, 'Foundry Park', 'choose-address');
-  await pressButton(page, /^Foundry Park/);
-  await pressButton(page, 'Save');
+  await pressLastButton(page, /^Foundry Park/);
+  await pressLastButton(page, 'Save');
   await captureWithText(page, 'Enter a name', 'saved-name-missing');
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Running club');
-  await pressButton(page, 'Save');
+  await pressLastButton(page, 'Save');
   await captureWithText(page, LONG_ADDRESS.label, 'saved-list', AT_ALL_SIZES);
-  await pressButton(page, /^Running club/);
+  await pressLastButton(page, /^Running club/);
   await captureWithText(page, 'Remove address', 'saved-edit');
 });

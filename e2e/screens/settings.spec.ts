@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
 import { captureScreen } from '../fixtures/captureScreen';
+import { dismissDialog, fillField } from '../fixtures/pageSteps';
 import { choosePhoto, createPortraitPhoto, createVehiclePhoto } from '../fixtures/photos';
-import { AT_ALL_SIZES, captureWithText, fillField, pressFirstButton } from '../fixtures/screenSteps';
+import { AT_ALL_SIZES, captureWithText, pressFirstButton } from '../fixtures/screenSteps';
 import { expect, test } from '../fixtures/test';
 
 const LONG_NAME = 'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley III.';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-
-const closeDialog = async (page: Page, buttonName: string) => {
-  await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
-  await expect(page.getByRole('alertdialog')).toBeHidden();
-};
 
 test.use({
   serverOptions: {
@@ -30,7 +26,7 @@ test('a rider’s settings and profile', async ({ backend, openApp }) => {
 
   await pressFirstButton(page, 'Switch to driving');
   await captureWithText(page, 'Switch to driving?', 'role-switch');
-  await closeDialog(page, 'Cancel');
+  await dismissDialog(page, 'Cancel');
 
   await pressFirstButton(page, 'About Sameway');
   await captureWithText(page, 'Privacy policy', 'about');
@@ -40,7 +36,7 @@ test('a rider’s settings and profile', async ({ backend, openApp }) => {
   await captureWithText(page, 'This can’t be undone', 'delete-account', AT_ALL_SIZES);
   await pressFirstButton(page, 'Delete my account');
   await captureWithText(page, 'Delete your account?', 'delete-account-confirmation');
-  await closeDialog(page, 'Keep my account');
+  await dismissDialog(page, 'Keep my account');
   await pressFirstButton(page, /^Back$/);
 
   await pressFirstButton(page, /^Profile/);
@@ -133,7 +129,7 @@ test('refusals during a ride', async ({ createRideIn, openApp }) => {
 
   await pressFirstButton(page, 'Switch to riding');
   await captureWithText(page, 'You have a ride in progress', 'role-switch-refused');
-  await closeDialog(page, 'Close');
+  await dismissDialog(page, 'Close');
 
   await pressFirstButton(page, /^Vehicle/);
   await captureWithText(page, /can’t change your vehicle/, 'vehicle-refused');

@@ -3,11 +3,9 @@ import { POSITION_MAX_AGE_MS } from '@sameway/contracts';
 import { DEMO_CITY } from '@sameway/dev-backend/demoCity/demoCity';
 import { movePoint } from '@sameway/dev-backend/simulation/routeMotion';
 import { captureScreen } from '../fixtures/captureScreen';
+import { expectHeading } from '../fixtures/pageSteps';
 import { disableWebGl, openSharePage } from '../fixtures/sharePage';
 import { expect, test } from '../fixtures/test';
-
-const expectHeading = (page: Page, name: string | RegExp) =>
-  expect(page.getByRole('heading', { name })).toBeVisible();
 
 /** Unlike offline mode, blocked sockets leave the map able to load its other color scheme. */
 const controlSockets = async (page: Page) => {

@@ -1,12 +1,5 @@
-import {
-  decodePolyline,
-  FREE_CANCELLATION_MS,
-  POSITION_MAX_AGE_MS,
-  SEARCH_TIMEOUT_MS,
-  type PositionFix,
-  type Ride,
-} from '@sameway/contracts';
-import { locateAlongRoute } from '../simulation/routeMotion';
+import { FREE_CANCELLATION_MS, POSITION_MAX_AGE_MS, SEARCH_TIMEOUT_MS, type Ride } from '@sameway/contracts';
+import { createTrace } from '../simulation/createTrace';
 import type { Session } from '../simulation/session';
 import type { Account } from '../simulation/simulatedAccounts';
 import { requestTrip, type Trip } from '../simulation/trips';
@@ -15,23 +8,11 @@ import type { PastRide } from './pastRides';
 const APPROACH_MS = 200_000;
 const BOARDING_MS = 50_000;
 const DISPATCH_PASS_MS = 1_000;
-const FIX_INTERVAL_MS = 5_000;
 
 type ReplayDependencies = {
   getSession: (account: Account) => Promise<Session>;
   advanceTime: (durationMs: number) => void;
   runBackgroundTasks: () => Promise<void>;
-};
-
-/** The fixes of a car that has just finished driving the quoted route in `durationMs`. */
-const createTrace = (ride: Ride, durationMs: number): PositionFix[] => {
-  const points = decodePolyline(ride.route);
-  const intervalCount = Math.ceil(durationMs / FIX_INTERVAL_MS);
-  return Array.from({ length: intervalCount + 1 }, (_value, index) => {
-    const fraction = index / intervalCount;
-    const { lat, lng, heading } = locateAlongRoute(points, fraction * ride.distanceKm);
-    return { lat, lng, heading, accuracyMeters: 5, ageMs: (1 - fraction) * durationMs };
-  });
 };
 
 /** The server's own dispatch loop may hold the ride during a pass, so the offer can take several. */
@@ -54,9 +35,9 @@ const driveRide = async (dependencies: ReplayDependencies, driver: Session, ride
   await driver.call('arriveAtPickup', { params, body: {} });
   dependencies.advanceTime(BOARDING_MS);
   await driver.call('startRide', { params, body: {} });
-  const durationMs = Math.round(ride.durationMin * 60_000);
-  dependencies.advanceTime(durationMs);
-  await driver.call('completeRide', { params, body: { positions: createTrace(ride, durationMs) } });
+  dependencies.advanceTime(Math.round(ride.durationMin * 60_000));
+  const positions = createTrace({ ...ride, polyline: ride.route });
+  await driver.call('completeRide', { params, body: { positions } });
   await driver.call('confirmPayment', { params, body: { isPaymentReceived: true } });
 };
 
