@@ -30,6 +30,9 @@ export const toGeoJsonPosition = ({ lat, lng }: Coordinates): [number, number] =
 export const measureDistanceKm = (origin: Coordinates, destination: Coordinates): number =>
   distance(toGeoJsonPosition(origin), toGeoJsonPosition(destination));
 
+export const measurePathKm = (points: readonly Coordinates[]): number =>
+  points.reduce((totalKm, point, index) => totalKm + measureDistanceKm(points[index - 1] ?? point, point), 0);
+
 /** Degrees clockwise from north, from 0 to 360. */
 export const measureHeading = (origin: Coordinates, destination: Coordinates): number =>
   (bearing(toGeoJsonPosition(origin), toGeoJsonPosition(destination)) + 360) % 360;

@@ -1,5 +1,4 @@
-import { decodePolyline, getFirstName, type Ride } from '@sameway/contracts';
-import { measurePathKm } from '@sameway/server/core/cities/measurePathKm';
+import { decodePolyline, getFirstName, measurePathKm, type Ride } from '@sameway/contracts';
 import type { Car } from './car';
 import { chooseDriverReply } from './chatReplies';
 import { readConversation, type Conversation } from './conversation';

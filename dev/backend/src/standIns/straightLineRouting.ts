@@ -1,5 +1,4 @@
-import { encodePolyline, measureDistanceKm } from '@sameway/contracts';
-import { measurePathKm } from '@sameway/server/core/cities/measurePathKm';
+import { encodePolyline, measureDistanceKm, measurePathKm } from '@sameway/contracts';
 import type { RoutingService } from '@sameway/server/ports/RoutingService';
 
 const SPEED_KM_PER_MIN = 0.5;

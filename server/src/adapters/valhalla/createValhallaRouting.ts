@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { ApiError, decodePolyline, type Coordinates } from '@sameway/contracts';
+import { ApiError, decodePolyline, measurePathKm, type Coordinates } from '@sameway/contracts';
 import { Actor } from '@valhallajs/valhallajs';
 import PQueue from 'p-queue';
-import { measurePathKm } from '../../core/cities/measurePathKm';
 import type { CityRecord } from '../../ports/CityRepository';
 import type { Logger } from '../../ports/Logger';
 import type { RouteQuery, RoutingService } from '../../ports/RoutingService';

@@ -1,8 +1,7 @@
-import { decodePolyline, measureDistanceKm, type Coordinates } from '@sameway/contracts';
+import { decodePolyline, measureDistanceKm, measurePathKm, type Coordinates } from '@sameway/contracts';
 import type { CityRecord } from '../../ports/CityRepository';
 import type { TraceFix } from '../../ports/PresenceRepositories';
 import type { MatchedTrace, RoutingService } from '../../ports/RoutingService';
-import { measurePathKm } from '../cities/measurePathKm';
 import { dropImplausibleFixes, mergeStationaryFixes } from './filterTrace';
 import { isReachable, measureElapsedSeconds } from './traceFix';
 

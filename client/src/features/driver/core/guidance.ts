@@ -1,11 +1,14 @@
-import { measureDistanceKm, type Coordinates, type Maneuver, type RouteProgress } from '@sameway/contracts';
+import {
+  measureDistanceKm,
+  measurePathKm,
+  type Coordinates,
+  type Maneuver,
+  type RouteProgress,
+} from '@sameway/contracts';
 
 type RoutePosition = Pick<RouteProgress, 'snappedPoint' | 'segmentIndex'>;
 
 export type UpcomingManeuver = { maneuver: Maneuver; distanceKm: number };
-
-export const measurePathKm = (path: readonly Coordinates[]): number =>
-  path.reduce((lengthKm, point, index) => lengthKm + measureDistanceKm(path[index - 1] ?? point, point), 0);
 
 /** The first maneuver ahead of the car, with its distance along the road. */
 export const findUpcomingManeuver = (

@@ -1,4 +1,10 @@
-import { getFirstName, isAwaitingPickup, type Coordinates, type Ride } from '@sameway/contracts';
+import {
+  getFirstName,
+  isAwaitingPickup,
+  measurePathKm,
+  type Coordinates,
+  type Ride,
+} from '@sameway/contracts';
 import type { ReactElement } from 'react';
 import { useDevicePosition } from '../../../location/hooks/useDevicePosition';
 import { useLocationStatus } from '../../../location/hooks/useLocationStatus';
@@ -10,7 +16,7 @@ import { MapStop } from '../../../map/layers/MapStop';
 import { PersonMarker } from '../../../map/layers/PersonMarker';
 import { RouteLine } from '../../../map/layers/RouteLine';
 import { useDriverPosition, useRiderPosition } from '../../../ride/positionHooks';
-import { measurePathKm, truncatePath } from '../../core/guidance';
+import { truncatePath } from '../../core/guidance';
 
 const LOOK_AHEAD_KM = 0.8;
 
