@@ -1,6 +1,12 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { parse as parseQueryString } from 'node:querystring';
-import { MAX_PHOTO_BYTES, ROUTES, type RouteDefinition, type RouteName } from '@sameway/contracts';
+import {
+  MAX_PHOTO_BYTES,
+  ROUTES,
+  type RouteDefinition,
+  type RouteName,
+  type RouteResponse,
+} from '@sameway/contracts';
 import express from 'express';
 import type { Authenticator } from '../../core/auth/authenticator';
 import type { Logger } from '../../ports/Logger';
@@ -11,6 +17,7 @@ import type { RateLimiter } from '../rateLimit/createRateLimiter';
 import type { RateLimitName } from '../rateLimit/rateLimits';
 import type { RouteHandlers } from './routeHandlers';
 import { sendError, sendJson, sendNoContent } from './sendResponse';
+import { serializeNearbyDrivers } from './serializeNearbyDrivers';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 
@@ -28,6 +35,10 @@ const RATE_LIMIT_BY_ROUTE: Partial<Record<RouteName, RateLimitName>> = {
   uploadUserPhoto: 'photoUploadsPerUser',
   uploadVehiclePhoto: 'photoUploadsPerUser',
   exportData: 'exportsPerUser',
+};
+
+const SERIALIZER_BY_ROUTE: { [Name in RouteName]?: (result: RouteResponse<Name>) => string } = {
+  listNearbyDrivers: serializeNearbyDrivers,
 };
 
 // The content type is ignored: a mislabelled body would otherwise be read as an absent one.
@@ -80,6 +91,7 @@ const createRouteHandler = (
 ): ((request: RoutedRequest, response: ServerResponse) => Promise<void>) => {
   const route: RouteDefinition = ROUTES[name];
   const handleRequest = handlers[name] as (request: object) => unknown;
+  const serializeResult = (SERIALIZER_BY_ROUTE[name] ?? JSON.stringify) as (result: unknown) => string;
   const rateLimitNames = [
     route.isPublic ? 'publicRequestsPerAddress' : 'requestsPerUser',
     RATE_LIMIT_BY_ROUTE[name],
@@ -103,7 +115,7 @@ const createRouteHandler = (
     const startedAtMs = performance.now();
     try {
       const result = await runRoute(request, response);
-      if (route.response) sendJson(response, 200, result);
+      if (route.response) sendJson(response, 200, serializeResult(result));
       else sendNoContent(response);
     } catch (error) {
       sendError(response, error, name, logger);

@@ -49,7 +49,7 @@ const createExpressApp = (dependencies: HttpDependencies): Express => {
   app.use(helmet());
   app.get('/health', async (_request, response) => {
     await dependencies.checkDatabase();
-    sendJson(response, 200, { status: 'ok' });
+    sendJson(response, 200, JSON.stringify({ status: 'ok' }));
   });
   app.use(limitByAddress);
   app.use(dependencies.sharePageRouter);

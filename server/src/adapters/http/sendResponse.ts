@@ -10,14 +10,13 @@ const API_HEADERS = {
   'X-Content-Type-Options': 'nosniff',
 };
 
-export const sendJson = (response: ServerResponse, status: number, body: unknown): void => {
-  const bytes = Buffer.from(JSON.stringify(body));
+export const sendJson = (response: ServerResponse, status: number, json: string): void => {
   const headers = {
     'Content-Type': 'application/json; charset=utf-8',
-    'Content-Length': bytes.length,
+    'Content-Length': Buffer.byteLength(json),
     ...API_HEADERS,
   };
-  response.writeHead(status, headers).end(bytes);
+  response.writeHead(status, headers).end(json);
 };
 
 export const sendNoContent = (response: ServerResponse): void => {
@@ -42,5 +41,5 @@ export const sendError = (
   const status = HTTP_STATUS_BY_ERROR_CODE[body.code];
   if (body.code === 'unauthenticated') response.setHeader('WWW-Authenticate', 'Bearer');
   if (status === 429 || status === 503) response.setHeader('Retry-After', body.retryAfterSeconds ?? 1);
-  sendJson(response, status, { error: body });
+  sendJson(response, status, JSON.stringify({ error: body }));
 };

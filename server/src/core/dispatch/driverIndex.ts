@@ -37,6 +37,20 @@ const buildTree = (drivers: AvailableDriver[]): Flatbush | null => {
   return tree;
 };
 
+/** `candidates` are in Mercator order, so only the last few can lie outside the exact radius. */
+const removeOutsideRadius = (
+  candidates: AvailableDriver[],
+  center: Coordinates,
+  radiusKm: number,
+): AvailableDriver[] => {
+  const lastInnerIndex = candidates.findLastIndex(
+    (driver) => measureDistanceKm(center, driver) * PROJECTION_MARGIN <= radiusKm,
+  );
+  return candidates.filter(
+    (driver, index) => index <= lastInnerIndex || measureDistanceKm(center, driver) <= radiusKm,
+  );
+};
+
 export const createDriverIndex = (
   availability: Pick<AvailabilityRepository, 'listAvailableDrivers'>,
   time: TimeProvider,
@@ -60,11 +74,7 @@ export const createDriverIndex = (
         (PROJECTION_MARGIN * lengthToRadians(radiusKm)) / Math.cos(degreesToRadians(center.lat));
       const indices = tree?.neighbors(...toMercator(center), limit, mercatorRadius, matchesFilter) ?? [];
       const candidates = indices.map((index) => drivers[index]).filter((driver) => driver !== undefined);
-      // Exact distances are needed only when the candidates reach the edge of the radius.
-      const farthest = candidates.at(-1);
-      return farthest && measureDistanceKm(center, farthest) * PROJECTION_MARGIN > radiusKm
-        ? candidates.filter((driver) => measureDistanceKm(center, driver) <= radiusKm)
-        : candidates;
+      return removeOutsideRadius(candidates, center, radiusKm);
     },
   };
 };

@@ -10,7 +10,7 @@ import type { RideDependencies } from '../rides/rideDependencies';
 const MAX_DETOUR_FACTOR = 1.5;
 const DETOUR_ALLOWANCE_KM = 2;
 
-/** Home has neither a class nor a drop-off yet, so it leaves them out. */
+/** Home has no drop-off yet, and only a requested ride has a class. */
 type EligibilityQuery = {
   pickup: Coordinates;
   dropoff?: Coordinates;

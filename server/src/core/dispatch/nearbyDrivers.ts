@@ -14,6 +14,7 @@ import { getRideCity, loadRide, requireRole, type RideCommand } from '../rides/r
 import type { RideDependencies } from '../rides/rideDependencies';
 import { getUserFirstName } from '../rides/participantView';
 import { findEligibleDrivers } from './eligibility';
+import { memoizeByObject } from './memoizeByObject';
 import { findSearchDrivers } from './searchRules';
 
 const HIDDEN_AFTER_RIDE_MS = 60_000;
@@ -24,7 +25,7 @@ const MAX_ETA_ATTEMPT_COUNT = 3;
 const hasJustEndedRide = (driver: AvailableDriver, now: Date): boolean =>
   driver.lastRideEndedAtMs !== null && now.getTime() - driver.lastRideEndedAtMs < HIDDEN_AFTER_RIDE_MS;
 
-const toNearbyDriver = (driver: AvailableDriver): NearbyDriver => ({
+const toNearbyDriver = memoizeByObject((driver: AvailableDriver): NearbyDriver => ({
   id: driver.listingId,
   firstName: getUserFirstName(driver),
   ratingAvg: driver.ratingAvg,
@@ -36,7 +37,7 @@ const toNearbyDriver = (driver: AvailableDriver): NearbyDriver => ({
   lat: driver.lat,
   lng: driver.lng,
   heading: driver.heading,
-});
+}));
 
 /** Whole minutes by road for the nearest of `drivers` who can reach the pickup. */
 export const estimatePickupMin = async (

@@ -40,20 +40,22 @@ export const planTrip = async (
 
 export const quoteTrip = async (dependencies: RideDependencies, trip: QuoteRequest): Promise<Quote> => {
   const { city, route } = await planTrip(dependencies, trip);
+  const { pickup, dropoff } = trip;
+  const eligibleDrivers = findEligibleDrivers(dependencies, {
+    pickup,
+    dropoff,
+    radiusKm: SEARCH_RADII_KM[0],
+  });
 
   const quoteClass = async (vehicleClass: VehicleClass): Promise<QuoteOption | null> => {
     const rates = city.fareRates[vehicleClass];
     if (!rates) return null;
-    const drivers = findEligibleDrivers(dependencies, {
-      ...trip,
-      class: vehicleClass,
-      radiusKm: SEARCH_RADII_KM[0],
-    });
+    const drivers = eligibleDrivers.filter((driver) => driver.class === vehicleClass);
     return {
       class: vehicleClass,
       ...getFareRange(rates, route, city.currency),
       driverCount: drivers.length,
-      etaMin: await estimatePickupMin(dependencies, { city, drivers, pickup: trip.pickup }),
+      etaMin: await estimatePickupMin(dependencies, { city, drivers, pickup }),
     };
   };
 
