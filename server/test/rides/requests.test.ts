@@ -102,6 +102,25 @@ describeRides('nearby drivers', (fixture) => {
     assert.doesNotMatch(JSON.stringify(drivers), new RegExp(`Okafor|plate|${driver.id}`));
   });
 
+  test('follow a driver who moves', async () => {
+    const driver = await fixture.addOnlineDriver();
+    await listNearby();
+    const position = offsetFromCenter({ eastKm: 0.5 });
+
+    await fixture.moveDriver(driver, position);
+
+    assert.equal((await listNearby())[0]?.lng, position.lng);
+  });
+
+  test('show a changed name before the driver’s next position', async () => {
+    const driver = await fixture.addOnlineDriver({ displayName: 'Daniel Okafor' });
+    await listNearby();
+
+    await driver.call('updateProfile', { body: { displayName: 'Dan Okafor' } });
+
+    assert.equal((await listNearby())[0]?.firstName, 'Dan');
+  });
+
   test('leave out a position that is 30 s old', async () => {
     fixture.silenceDriver(await fixture.addOnlineDriver());
     await fixture.advanceTime(30_000);
