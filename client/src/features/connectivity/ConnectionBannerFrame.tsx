@@ -22,13 +22,13 @@ const BANNER_BY_STATUS = {
 export const ConnectionBannerFrame = ({ children }: { children: ReactNode }): ReactElement => {
   const insets = useSafeAreaInsets();
   const banner = BANNER_BY_STATUS[useConnectionStatus()];
-  const [bannerHeight, setBannerHeight] = useState(insets.top);
+  const [messageHeight, setMessageHeight] = useState(0);
 
   useAnnouncement(banner?.message);
 
   return (
     <View className="flex-1 bg-background">
-      <SafeAreaInsetsContext value={banner ? { ...insets, top: bannerHeight } : insets}>
+      <SafeAreaInsetsContext value={banner ? { ...insets, top: insets.top + messageHeight } : insets}>
         {children}
       </SafeAreaInsetsContext>
       {banner && (
@@ -37,9 +37,11 @@ export const ConnectionBannerFrame = ({ children }: { children: ReactNode }): Re
           role="alert"
           className="absolute left-0 right-0 top-0 bg-warning-fill"
           style={{ paddingTop: insets.top }}
-          onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
         >
-          <View className="flex-row items-center justify-center gap-2 px-5 py-2">
+          <View
+            className="flex-row items-center justify-center gap-2 px-5 py-2"
+            onLayout={(event) => setMessageHeight(event.nativeEvent.layout.height)}
+          >
             <Icon icon={banner.icon} size={16} color="warning" />
             <FontScaleLimit>
               <Text variant="caption" weight="bold" tone="warning" className="shrink">
